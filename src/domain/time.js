@@ -1,0 +1,109 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+import memoize from 'lodash/memoize';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+// A date is 'YYYY-MM-DD' and a wall clock is 'YYYY-MM-DDTHH:mm'. Calendar arithmetic reads both as
+// UTC, so it needs neither Intl nor the host's time zone.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the date of a date or wall clock. */
+export function getDatePart(wallClock) {
+  return wallClock.slice(0, 10);
+}
+
+/** Returns the 'HH:mm' of a wall clock, or '' for a date. */
+export function getTimePart(wallClock) {
+  return wallClock.slice(11, 16);
+}
+
+/** Returns the epoch milliseconds at which UTC shows `wallClock`. A date means its midnight. */
+export function parseAsUtc(wallClock) {
+  return Date.parse(`${getDatePart(wallClock)}T${getTimePart(wallClock) || '00:00'}:00Z`);
+}
+
+/** Returns the UTC wall clock at `epochMs`. */
+export function formatAsUtc(epochMs) {
+  return new Date(epochMs).toISOString().slice(0, 16);
+}
+
+/** Adds `count` calendar days to a date or wall clock and keeps its format. */
+export function addDays(date, count) {
+  return formatAsUtc(parseAsUtc(date) + count * DAY_MS).slice(0, date.length);
+}
+
+/** Adds `count` months to a date or wall clock, clamping the day in shorter months. */
+export function addMonths(date, count) {
+  const [year, month, day] = getDatePart(date).split('-').map(Number);
+  const result = new Date(parseAsUtc(date));
+  // Day 0 of the following month is the last day of the target month.
+  result.setUTCFullYear(year, month + count, 0);
+  result.setUTCDate(Math.min(day, result.getUTCDate()));
+  return formatAsUtc(result.getTime()).slice(0, date.length);
+}
+
+/** Returns the calendar days from `from` to `to`, ignoring times of day. */
+export function countDaysBetween(from, to) {
+  return (parseAsUtc(getDatePart(to)) - parseAsUtc(getDatePart(from))) / DAY_MS;
+}
+
+function readUtcOffsetMs(epochMs, zone) {
+  return Math.round(dayjs.utc(epochMs).tz(zone).utcOffset() * MINUTE_MS);
+}
+
+// Every dayjs zone conversion calls Intl, which Hermes implements over a slow native bridge.
+const getDayStartOffsetMs = memoize(
+  (dayIndex, zone) => readUtcOffsetMs(dayIndex * DAY_MS, zone),
+  (dayIndex, zone) => `${dayIndex}${zone}`,
+);
+
+/** Returns the UTC offset of `zone` if it is constant within a day of `epochMs`, else null. */
+function getConstantOffsetMs(epochMs, zone) {
+  const dayIndex = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getDayStartOffsetMs(dayIndex - 1, zone);
+  return offsetMs === getDayStartOffsetMs(dayIndex + 2, zone) ? offsetMs : null;
+}
+
+/** Returns how far the wall clock of `zone` is ahead of UTC at `epochMs`. */
+export function getUtcOffsetMs(epochMs, zone) {
+  return getConstantOffsetMs(epochMs, zone) ?? readUtcOffsetMs(epochMs, zone);
+}
+
+/** Returns the wall clock of `zone` at `epochMs`. */
+export function toWallClock(epochMs, zone) {
+  return formatAsUtc(epochMs + getUtcOffsetMs(epochMs, zone));
+}
+
+/** Returns the date in `zone` at `nowMs`. */
+export function getLocalDate(nowMs, zone) {
+  return getDatePart(toWallClock(nowMs, zone));
+}
+
+/**
+ * Returns the instant at which `zone` shows `wallClock`. A date means its midnight. A time that
+ * DST skips moves forward by the gap, and a repeated time resolves to its first instant.
+ */
+export function toEpochMs(wallClock, zone) {
+  const utcMs = parseAsUtc(wallClock);
+  const offsetMs = getConstantOffsetMs(utcMs, zone);
+  return offsetMs === null ? dayjs.tz(wallClock, zone).valueOf() : utcMs - offsetMs;
+}
+
+/** Returns whether this device's time zone database contains `zone`. */
+export const isValidTimeZone = memoize((zone) => {
+  if (typeof zone !== 'string' || zone === '') {
+    return false;
+  }
+  try {
+    return Number.isFinite(readUtcOffsetMs(0, zone));
+  } catch {
+    // Intl reports an unknown zone only by throwing.
+    return false;
+  }
+});
