@@ -1,0 +1,9 @@
+/** The icon, tile tone and pinned-card gradient of each document type. */
+export const DOCUMENT_TYPE_STYLES = {
+  passport: { icon: 'globe-outline', tone: 'accent', gradient: 'hero' },
+  visa: { icon: 'ribbon-outline', tone: 'success', gradient: 'travel' },
+  itinerary: { icon: 'map-outline', tone: 'info', gradient: 'travel' },
+  national_id: { icon: 'card-outline', tone: 'success', gradient: 'identity' },
+  tax_id: { icon: 'receipt-outline', tone: 'accent', gradient: 'identity' },
+  other: { icon: 'document-outline', tone: 'info', gradient: 'hero' },
+};
