@@ -1,0 +1,16 @@
+import { createSettingsStore } from '../store/settingsStore';
+import { createAccountServices } from './createAccountServices';
+import { createSession } from './session/session';
+import { createSystemPrompts } from './systemPrompts';
+
+/** Returns `dependencies` with the services that outlive a session, and starts restoring one. */
+export function createAppServices(dependencies) {
+  const context = {
+    ...dependencies,
+    settings: createSettingsStore(dependencies),
+    systemPrompts: createSystemPrompts(),
+  };
+  const session = createSession(context, (account) => createAccountServices(context, account));
+  session.start();
+  return { ...context, session };
+}

@@ -1,0 +1,53 @@
+import { RECORD_TYPES } from '../../domain/recordTypes';
+
+const CHECKPOINT_VALUE = 'syncCheckpoint';
+const INITIAL_CHECKPOINT = { cursor: 0, completedAt: null };
+
+/** Downloads the account's changes, page by page, from a persisted cursor. */
+export function createChangePuller({ api, recordStore, records, clock }) {
+  let checkpoint = null;
+
+  function hasUnreadableEntries() {
+    return Object.values(recordStore.state.getState().unreadableIds).some((ids) => ids.size > 0);
+  }
+
+  /** Resolves with when a pull last completed, or null when none has. */
+  async function loadCheckpoint() {
+    if (checkpoint === null) {
+      const storedCheckpoint =
+        (await recordStore.readValue(CHECKPOINT_VALUE)) ?? INITIAL_CHECKPOINT;
+      // Pulling from the start restores corrupt entries from the server.
+      checkpoint = hasUnreadableEntries() ? { ...storedCheckpoint, cursor: 0 } : storedCheckpoint;
+    }
+    return checkpoint.completedAt;
+  }
+
+  async function saveCheckpoint({ cursor, hasMore }) {
+    if (cursor === checkpoint.cursor && checkpoint.completedAt !== null) {
+      return;
+    }
+    const completedAt = hasMore ? checkpoint.completedAt : new Date(clock.getNowMs()).toISOString();
+    // Changes to unreadable entries are skipped, so the stored cursor must not move past them.
+    if (!hasUnreadableEntries()) {
+      await recordStore.writeValue(CHECKPOINT_VALUE, { cursor, completedAt });
+    }
+    checkpoint = { cursor, completedAt };
+  }
+
+  async function pullChanges() {
+    let page;
+    do {
+      page = await api.call('listChanges', { cursor: checkpoint.cursor });
+      for (const type of Object.keys(RECORD_TYPES)) {
+        const typeChanges = page.changes.filter((change) => change.type === type);
+        await records.applyServerRecords(
+          type,
+          typeChanges.map((change) => change.record),
+        );
+      }
+      await saveCheckpoint(page);
+    } while (page.hasMore);
+  }
+
+  return { loadCheckpoint, pullChanges };
+}

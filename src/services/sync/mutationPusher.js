@@ -1,0 +1,97 @@
+import pLimit from 'p-limit';
+import { getMutationCall, setMutationError } from '../../domain/entry';
+import { isTransientError } from '../../domain/errors';
+import { resolveNoteConflict } from './noteConflicts';
+
+// Every write updates the account's sequence number, so more concurrency only adds contention.
+const CONCURRENT_CALL_COUNT = 2;
+// A few failing mutations block no others, but a lost connection ends the run.
+const MAX_FAILURE_COUNT = 6;
+const SESSION_ERROR_CODES = new Set(['signed-out', 'account-deleted']);
+
+/** Sends the pending changes of every record type. */
+export function createMutationPusher(context) {
+  const { api, recordStore, records, deviceId } = context;
+
+  function isSendable(type, entry) {
+    if (!entry?.pending || entry.pending.error !== null) {
+      return false;
+    }
+    return entry.pending.isDeletion
+      ? !records.isUndoable(type, entry.record.id)
+      : !entry.pending.isHeld;
+  }
+
+  function listSendableEntries() {
+    const { pendingEntries } = recordStore.state.getState();
+    return pendingEntries.filter(({ type, entry }) => isSendable(type, entry));
+  }
+
+  /** Applies only while `mutationId` is the latest: a newer edit gets its own attempt. */
+  function updateMutationError(type, id, mutationId, error) {
+    return recordStore.updateEntry(type, id, (entry) =>
+      entry?.pending && entry.lastMutationId === mutationId
+        ? setMutationError(entry, error)
+        : entry,
+    );
+  }
+
+  async function pushMutation(type, id) {
+    const entry = recordStore.getEntry(type, id);
+    if (!isSendable(type, entry)) {
+      return;
+    }
+    const { name, input } = getMutationCall(type, entry, deviceId);
+    let result;
+    try {
+      result = await api.call(name, input);
+    } catch (error) {
+      if (isTransientError(error) || SESSION_ERROR_CODES.has(error.code)) {
+        throw error;
+      }
+      const { code, details } = error;
+      await updateMutationError(type, id, input.mutationId, { code, details });
+      return;
+    }
+    if (result.isConflict) {
+      await resolveNoteConflict(context, result.record);
+    } else {
+      await records.applyServerRecord(type, result.record);
+    }
+  }
+
+  /** Sends until nothing is sendable, then throws the first failure that a retry can fix. */
+  async function pushMutations() {
+    const limitConcurrency = pLimit(CONCURRENT_CALL_COUNT);
+    const errors = [];
+    const attemptMutation = async ({ type, id }) => {
+      if (errors.length < MAX_FAILURE_COUNT) {
+        await pushMutation(type, id).catch((error) => errors.push(error));
+      }
+    };
+    let batch = listSendableEntries();
+    while (batch.length > 0 && errors.length === 0) {
+      await Promise.all(
+        batch.map((pendingEntry) => limitConcurrency(attemptMutation, pendingEntry)),
+      );
+      batch = listSendableEntries();
+    }
+    if (errors.length > 0) {
+      throw errors[0];
+    }
+  }
+
+  async function clearMutationErrors() {
+    for (const { type, id, entry } of recordStore.state.getState().pendingEntries) {
+      if (entry.pending.error !== null) {
+        await updateMutationError(type, id, entry.lastMutationId, null);
+      }
+    }
+  }
+
+  return {
+    pushMutations,
+    clearMutationErrors,
+    hasSendableEntries: () => listSendableEntries().length > 0,
+  };
+}

@@ -1,0 +1,115 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError, isTransientError } from '../../domain/errors';
+import { subscribeToResume } from '../subscribeToResume';
+import { createChangePuller } from './changePuller';
+import { createMutationPusher } from './mutationPusher';
+
+const MIN_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+
+/** Decides when to exchange changes with the server, and reports the state of that. */
+export function createSync(context) {
+  const { recordStore, records, network, clock, errorReporter } = context;
+  const puller = createChangePuller(context);
+  const pusher = createMutationPusher(context);
+  const store = createStore(() => ({
+    status: 'idle',
+    error: null,
+    pendingCount: 0,
+    rejectedCount: 0,
+    lastSyncedAt: null,
+    hasSyncedOnce: false,
+  }));
+  let unsubscribers = [];
+  let activeRun = null;
+  let isRunRequested = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let backoffTimer = null;
+
+  async function exchangeChanges() {
+    const completedAt = await puller.loadCheckpoint();
+    if (completedAt !== null && !store.getState().hasSyncedOnce) {
+      store.setState({ hasSyncedOnce: true, lastSyncedAt: completedAt });
+    }
+    if (!network.isOnline()) {
+      throw new AppError('offline', 'The device has no network connection');
+    }
+    store.setState({ status: 'syncing' });
+    // Pulling first acknowledges mutations whose response was lost. Resending their fields with a
+    // later edit would overwrite what other devices have written since.
+    await puller.pullChanges();
+    store.setState({ hasSyncedOnce: true });
+    await pusher.pushMutations();
+  }
+
+  function handleFailure(error) {
+    if (!isTransientError(error)) {
+      errorReporter.report(error);
+    }
+    store.setState({ status: error.code === 'offline' ? 'offline' : 'failed', error });
+    backoffTimer = setTimeout(run, Math.min(MIN_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS));
+    failureCount += 1;
+  }
+
+  async function runWhileRequested() {
+    await recordStore.waitUntilLoaded();
+    while (isRunRequested && !isStopped) {
+      isRunRequested = false;
+      clearTimeout(backoffTimer);
+      try {
+        await exchangeChanges();
+        failureCount = 0;
+        const lastSyncedAt = new Date(clock.getNowMs()).toISOString();
+        store.setState({ status: 'idle', error: null, lastSyncedAt });
+        isRunRequested ||= pusher.hasSendableEntries();
+      } catch (error) {
+        if (!isStopped) {
+          handleFailure(error);
+        }
+      }
+    }
+    activeRun = null;
+  }
+
+  /** Resolves after a run that started no earlier than this call. Never rejects. */
+  function run() {
+    isRunRequested = true;
+    activeRun ??= runWhileRequested();
+    return activeRun;
+  }
+
+  /** Like `run`, and also resends the mutations that the server rejected. */
+  async function retry() {
+    await pusher.clearMutationErrors().catch(errorReporter.report);
+    await run();
+  }
+
+  function handlePendingChange() {
+    const { pendingEntries } = recordStore.state.getState();
+    store.setState({
+      pendingCount: pendingEntries.length,
+      rejectedCount: pendingEntries.filter(({ entry }) => entry.pending.error !== null).length,
+    });
+    if (activeRun === null && pusher.hasSendableEntries()) {
+      run();
+    }
+  }
+
+  function start() {
+    unsubscribers = [
+      recordStore.state.subscribe(handlePendingChange),
+      records.subscribeToUndoExpiry(handlePendingChange),
+      subscribeToResume(context, run),
+    ];
+    run();
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(backoffTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { store, run, retry, start, stop };
+}
