@@ -1,0 +1,12 @@
+import { createFakeCore } from './core';
+import { createNodeCrypto } from './nodeCrypto';
+import { createFakeViewerAdapters } from './viewer';
+
+/**
+ * Creates one fake device for Node. `options` takes `platformName`, `nowMs` (which freezes the
+ * clock), `timeZone`, and any dependency to use in place of its fake.
+ */
+export function createFakeDependencies({ nowMs, timeZone, ...overrides } = {}) {
+  const core = createFakeCore({ crypto: createNodeCrypto(), nowMs, timeZone, ...overrides });
+  return { ...core, ...createFakeViewerAdapters(core), ...overrides };
+}
