@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { isValidTimeZone, toEpochMs } from '../time';
 import {
   createTextSchema,
   dateSchema,
@@ -23,29 +24,84 @@ export const ITEM_SCHEDULE_FIELDS = [
   'repeat',
 ];
 
-const occurrenceSchema = z.union([dateSchema, z.iso.datetime({ local: true, precision: -1 })]);
+// `local: true` permits a missing "Z" but does not forbid one; the length does.
+const wallClockSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
+const occurrenceSchema = z.union([dateSchema, wallClockSchema], 'validation.dateInvalid');
 const timeZoneSchema = z.string().max(64);
 
+function isIanaTimeZone(zone) {
+  // Intl also accepts UTC offsets such as "+05:00", which have no DST rules.
+  return /^[A-Za-z]/.test(zone ?? '') && isValidTimeZone(zone);
+}
+
+function isEndBeforeStart({ start, end, allDay, startTimeZone, endTimeZone }) {
+  return allDay ? end < start : toEpochMs(end, endTimeZone) < toEpochMs(start, startTimeZone);
+}
+
+/** Returns `[field, messageKey]` for the first schedule rule that `item` breaks, or null. */
+function findScheduleIssue(item) {
+  const isEvent = item.kind === 'event';
+  if (item.start === null && isEvent) {
+    return ['start', 'validation.startRequired'];
+  }
+  if (item.start === null && item.repeat !== 'none') {
+    return ['repeat', 'validation.repeatNeedsDate'];
+  }
+  if (item.end !== null && !isEvent) {
+    return ['end', 'validation.endNeedsEvent'];
+  }
+  const formatSchema = (item.allDay ? dateSchema : wallClockSchema).nullable();
+  const malformedField = ['start', 'end'].find(
+    (field) => !formatSchema.safeParse(item[field]).success,
+  );
+  if (malformedField) {
+    return [malformedField, 'validation.dateInvalid'];
+  }
+  const invalidZoneField = ['startTimeZone', 'endTimeZone'].find((field) =>
+    isEvent && !item.allDay ? !isIanaTimeZone(item[field]) : item[field] !== null,
+  );
+  if (invalidZoneField) {
+    return [invalidZoneField, 'validation.timeZoneInvalid'];
+  }
+  if (item.end !== null && isEndBeforeStart(item)) {
+    return ['end', 'validation.endBeforeStart'];
+  }
+  if (item.start === null && item.reminderOffsetsMin.length > 0) {
+    return ['reminderOffsetsMin', 'validation.reminderNeedsDate'];
+  }
+  return null;
+}
+
+function checkSchedule(item, context) {
+  const issue = findScheduleIssue(item);
+  if (issue) {
+    const [field, message] = issue;
+    context.addIssue({ code: 'custom', path: [field], message });
+  }
+}
+
 /** The item fields that its owner writes. */
-export const itemSchema = z.strictObject({
-  kind: z.enum(ITEM_KINDS),
-  title: createTextSchema(LIMITS.titleLength, 'validation.titleTooLong').min(
-    1,
-    'validation.titleRequired',
-  ),
-  description: descriptionSchema,
-  start: occurrenceSchema.nullable(),
-  end: occurrenceSchema.nullable(),
-  allDay: z.boolean(),
-  startTimeZone: timeZoneSchema.nullable(),
-  endTimeZone: timeZoneSchema.nullable(),
-  repeat: z.enum(REPEAT_RULES),
-  reminderOffsetsMin: z
-    .array(z.int().min(0).max(LIMITS.reminderOffsetMinutes, 'validation.reminderOffsetTooLarge'))
-    .max(LIMITS.reminderOffsetCount, 'validation.tooManyReminders'),
-  reminderStyle: reminderStyleSchema,
-  tags: tagsSchema,
-  linkedDocumentId: idSchema.nullable(),
-  state: z.enum(['open', 'done']),
-  lastCompletedOccurrence: occurrenceSchema.nullable(),
-});
+export const itemSchema = z
+  .strictObject({
+    kind: z.enum(ITEM_KINDS),
+    title: createTextSchema(LIMITS.titleLength, 'validation.titleTooLong').min(
+      1,
+      'validation.titleRequired',
+    ),
+    description: descriptionSchema,
+    start: occurrenceSchema.nullable(),
+    end: occurrenceSchema.nullable(),
+    allDay: z.boolean(),
+    startTimeZone: timeZoneSchema.nullable(),
+    endTimeZone: timeZoneSchema.nullable(),
+    repeat: z.enum(REPEAT_RULES),
+    reminderOffsetsMin: z
+      .array(z.int().min(0).max(LIMITS.reminderOffsetMinutes, 'validation.reminderOffsetTooLarge'))
+      .max(LIMITS.reminderOffsetCount, 'validation.tooManyReminders'),
+    reminderStyle: reminderStyleSchema,
+    tags: tagsSchema,
+    linkedDocumentId: idSchema.nullable(),
+    state: z.enum(['open', 'done']),
+    lastCompletedOccurrence: occurrenceSchema.nullable(),
+  })
+  .superRefine(checkSchedule);

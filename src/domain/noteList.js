@@ -1,0 +1,55 @@
+import { containsAllWords, normalizeSearchText, splitSearchWords } from './searchText';
+import { hasTag } from './tags';
+
+const PREVIEW_LENGTH = 160;
+
+// A record changes identity whenever it changes, so an entry never outlives its text.
+const searchTextByNote = new WeakMap();
+
+function compareDescending(first, second) {
+  return Number(first < second) - Number(first > second);
+}
+
+function compareNotes(first, second) {
+  return (
+    compareDescending(first.pinnedAt ?? '', second.pinnedAt ?? '') ||
+    compareDescending(first.updatedAt, second.updatedAt) ||
+    compareDescending(first.id, second.id)
+  );
+}
+
+/** Returns `notes` with the most recently pinned first, then the most recently edited. */
+export function sortNotes(notes) {
+  return [...notes].sort(compareNotes);
+}
+
+/** Returns the start of the body on one line. A locked note has no preview. */
+export function getNotePreview(note) {
+  if (note.locked) {
+    return '';
+  }
+  const start = note.body.trimStart().slice(0, PREVIEW_LENGTH);
+  // The cut can separate a surrogate pair.
+  return start
+    .replace(/[\ud800-\udbff]$/, '')
+    .replace(/\s+/g, ' ')
+    .trimEnd();
+}
+
+function getSearchText(note) {
+  if (!searchTextByNote.has(note)) {
+    const tags = note.tags.map((tag) => `#${tag}`);
+    searchTextByNote.set(note, normalizeSearchText([note.title, ...tags, note.body].join('\n')));
+  }
+  return searchTextByNote.get(note);
+}
+
+/** Returns the notes that have `tag` (null for any) and match `query`, which skips locked ones. */
+export function filterNotes(notes, { query, tag }) {
+  const words = splitSearchWords(query);
+  return notes.filter(
+    (note) =>
+      (tag === null || hasTag(note.tags, tag)) &&
+      (words.length === 0 || (!note.locked && containsAllWords(getSearchText(note), words))),
+  );
+}

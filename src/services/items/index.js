@@ -1,0 +1,5 @@
+import { createItemActions } from './itemActions';
+
+export function createItemServices(context) {
+  return { items: createItemActions(context) };
+}

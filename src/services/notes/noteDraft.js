@@ -1,0 +1,42 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { noteSchema, noteTextSchema } from '../../domain/schemas/note';
+
+/** The fields that an editor shows besides the text. They stay readable on a locked note. */
+export const EMPTY_METADATA = { title: '', tags: [], pinnedAt: null, conflictOf: null };
+
+export function pickMetadata(note) {
+  return pick(note, Object.keys(EMPTY_METADATA));
+}
+
+function getMessageKey(result) {
+  return result.error?.issues[0].message ?? null;
+}
+
+/** Returns the i18n key of the error in `text`, or null. */
+export function getTextError(text) {
+  return getMessageKey(noteTextSchema.safeParse(text));
+}
+
+/** Returns the i18n key of the error in `title`, or null. */
+export function getTitleError(title) {
+  return getMessageKey(noteSchema.shape.title.safeParse(title));
+}
+
+/** Returns the fields of `metadata` that would change if saved over `savedMetadata`. */
+export function getChangedMetadata(metadata, savedMetadata) {
+  // Saving trims the title, and a space that is still being typed is not a change.
+  const title = noteSchema.shape.title.safeParse(metadata.title).data ?? metadata.title;
+  return pickBy({ ...metadata, title }, (value, field) => !isEqual(value, savedMetadata[field]));
+}
+
+/** Returns `metadata` with the fields that another device changed and this editor did not. */
+export function mergeMetadata(metadata, savedMetadata, remoteMetadata) {
+  const localChanges = getChangedMetadata(metadata, savedMetadata);
+  const remoteChanges = pickBy(
+    remoteMetadata,
+    (value, field) => !(field in localChanges) && !isEqual(value, savedMetadata[field]),
+  );
+  return { ...metadata, ...remoteChanges };
+}

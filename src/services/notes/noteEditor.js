@@ -1,0 +1,232 @@
+import debounce from 'lodash/debounce';
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../domain/errors';
+import { parseInput } from '../../domain/recordTypes';
+import { noteTextSchema } from '../../domain/schemas/note';
+import {
+  EMPTY_METADATA,
+  getChangedMetadata,
+  getTextError,
+  getTitleError,
+  mergeMetadata,
+  pickMetadata,
+} from './noteDraft';
+
+export const AUTOSAVE_DELAY_MS = 600;
+export const AUTOSAVE_MAX_DELAY_MS = 5000;
+
+/**
+ * Holds the draft of one note (`noteId` is null for a new one), saves it after a pause in typing,
+ * and follows the stored record while the draft has no unsaved text.
+ */
+export function createNoteEditor(
+  { cipher, crypto, errorReporter, noteLocks, recordStore, records },
+  noteId,
+) {
+  const store = createStore(() => ({
+    noteId,
+    metadata: EMPTY_METADATA,
+    text: '',
+    isConcealed: false,
+    isDirty: false,
+    saveError: null,
+  }));
+  const runExclusive = pLimit(1);
+  /** The stored content that the draft's text derives from. */
+  let base = { text: '', body: null, revision: 0 };
+  let savedMetadata = EMPTY_METADATA;
+  /** The lock that the draft's text is saved under; null for plaintext and while concealed. */
+  let lock = null;
+  let isWriting = false;
+
+  const getNote = () => recordStore.getRecord('note', store.getState().noteId);
+  const hasUnsavedText = () => store.getState().text !== base.text;
+
+  function updateState(changes) {
+    const { text, metadata } = { ...store.getState(), ...changes };
+    const isDirty = text !== base.text || !isEmpty(getChangedMetadata(metadata, savedMetadata));
+    store.setState({ ...changes, isDirty });
+  }
+
+  function showContent(note, key) {
+    const canDecrypt = note.locked && key !== null;
+    const decryptedText = canDecrypt ? cipher.decryptBody(note, key) : null;
+    const text = note.locked ? decryptedText : note.body;
+    lock = decryptedText === null ? null : { ...pick(note, ['lockType', 'salt', 'kdf']), key };
+    base = { text: text ?? '', body: note.body, revision: note.revision };
+    updateState({ text: base.text, isConcealed: text === null });
+  }
+
+  function followRecord() {
+    const note = getNote();
+    if (!note || isWriting) {
+      return;
+    }
+    const metadata = mergeMetadata(store.getState().metadata, savedMetadata, pickMetadata(note));
+    savedMetadata = pickMetadata(note);
+    updateState({ metadata });
+    if (note.body === base.body) {
+      // While a change is pending, `revision` can belong to text that this editor never showed.
+      base = note.isPending ? base : { ...base, revision: note.revision };
+    } else if (!hasUnsavedText()) {
+      showContent(note, store.getState().isConcealed ? null : (lock?.key ?? null));
+    }
+  }
+
+  async function saveAsNewNote(text, targetLock, metadata) {
+    const fields = { ...EMPTY_METADATA, ...metadata, ...cipher.createContent(text, targetLock) };
+    const note = await records.saveRecord('note', crypto.createId(), fields);
+    base = { text, body: note.body, revision: note.revision };
+    savedMetadata = pickMetadata(note);
+    store.setState({ noteId: note.id });
+  }
+
+  async function saveChanges(id, text, targetLock, metadata) {
+    const hasNewContent = text !== base.text || targetLock !== lock;
+    const content = hasNewContent ? cipher.createContent(text, targetLock) : {};
+    const metadataChanges = getChangedMetadata({ ...savedMetadata, ...metadata }, savedMetadata);
+    const changes = { ...metadataChanges, ...content };
+    await records.saveRecord(
+      'note',
+      id,
+      changes,
+      hasNewContent ? { baseRevision: base.revision } : {},
+    );
+    // If a conflict moved the editor to a copy during the write, the copy still needs this text.
+    if (store.getState().noteId === id) {
+      base = hasNewContent ? { ...base, text, body: content.body } : base;
+      savedMetadata = { ...savedMetadata, ...metadataChanges };
+    }
+  }
+
+  /** Stores the valid parts of the draft; an overlong title or text stays in the editor. */
+  async function writeDraft(targetLock) {
+    const draft = store.getState();
+    const text = getTextError(draft.text) ? base.text : draft.text;
+    const metadata = getTitleError(draft.metadata.title)
+      ? omit(draft.metadata, 'title')
+      : draft.metadata;
+    isWriting = true;
+    try {
+      if (getNote()) {
+        await saveChanges(draft.noteId, text, targetLock, metadata).catch((error) => {
+          if (error.code !== 'not-found') {
+            throw error;
+          }
+        });
+      }
+      // A new note, or one deleted on another device. Concealed content has no text to keep.
+      if (!getNote() && !(draft.isConcealed && lock === null)) {
+        await saveAsNewNote(text, targetLock, metadata);
+      }
+      lock = targetLock;
+    } finally {
+      isWriting = false;
+      updateState({});
+      followRecord();
+    }
+  }
+
+  function forgetConcealedText() {
+    if (store.getState().isConcealed && !hasUnsavedText()) {
+      lock = null;
+      base = { ...base, text: '' };
+      updateState({ text: '' });
+    }
+  }
+
+  /** Saves now. Resolves with whether storage accepted the draft, and never rejects. */
+  function flush() {
+    scheduleSave.cancel();
+    return runExclusive(async () => {
+      try {
+        if (store.getState().isDirty) {
+          await writeDraft(lock);
+        }
+        store.setState({ saveError: null });
+        forgetConcealedText();
+        return true;
+      } catch (error) {
+        store.setState({ saveError: error });
+        if (!(error instanceof AppError)) {
+          errorReporter.report(error);
+        }
+        return false;
+      }
+    });
+  }
+
+  const scheduleSave = debounce(flush, AUTOSAVE_DELAY_MS, { maxWait: AUTOSAVE_MAX_DELAY_MS });
+
+  function edit(changes) {
+    updateState(changes);
+    scheduleSave();
+  }
+
+  function replaceLock(createLock) {
+    return runExclusive(async () => {
+      if (store.getState().isConcealed) {
+        throw new AppError('note-locked', 'The lock of a concealed note cannot be changed');
+      }
+      parseInput(noteTextSchema, store.getState().text);
+      const nextLock = await createLock();
+      const previousLock = lock;
+      // Another device can lock the note while the key is being derived.
+      if (previousLock === null && store.getState().isConcealed) {
+        throw new AppError('note-locked', 'The note was locked on another device');
+      }
+      await writeDraft(nextLock);
+      if (previousLock !== null) {
+        await noteLocks.releaseLock(previousLock);
+      }
+    });
+  }
+
+  followRecord();
+
+  return {
+    store,
+    flush,
+    followRecord,
+    cancelAutosave: scheduleSave.cancel,
+    setText: (text) => edit({ text }),
+    setMetadata: (changes) => edit({ metadata: { ...store.getState().metadata, ...changes } }),
+    /** Sets or changes the lock. `options` is `{ password, usesBiometrics }`. */
+    setLock: (options) => replaceLock(() => noteLocks.createLock(options)),
+    removeLock: () => replaceLock(() => null),
+
+    /** Shows the text of a concealed note. Text that could not be saved is kept. */
+    reveal(key) {
+      const note = getNote();
+      if (hasUnsavedText()) {
+        store.setState({ isConcealed: false });
+      } else if (note) {
+        showContent(note, key);
+      }
+    },
+
+    /** Hides a locked note at once, saves, then drops its text and key. Resolves like `flush`. */
+    async suspend() {
+      const conceal = () => lock !== null && store.setState({ isConcealed: true });
+      conceal();
+      // A lock that is still being set applies only when its turn in the queue ends.
+      runExclusive(conceal);
+      return flush();
+    },
+
+    /** Continues in the copy that sync made of this device's version after a conflict. */
+    continueInCopy({ originalId, copyId }) {
+      const copy = recordStore.getRecord('note', copyId);
+      if (originalId === store.getState().noteId && copy) {
+        base = { ...base, body: copy.body, revision: copy.revision };
+        store.setState({ noteId: copyId });
+        followRecord();
+        scheduleSave();
+      }
+    },
+  };
+}
