@@ -4,8 +4,10 @@ import { createAccountApi } from './api';
 import { createDocumentServices } from './documents';
 import { createFileServices } from './files';
 import { createItemServices } from './items';
+import { createNoteServices } from './notes';
 import { createRecords } from './records';
 import { createReminderServices } from './reminders';
+import { createStartupIndexServices } from './startupIndex';
 import { subscribeToResume } from './subscribeToResume';
 import { createSync } from './sync/sync';
 
@@ -13,7 +15,9 @@ const FEATURE_FACTORIES = [
   createDocumentServices,
   createFileServices,
   createItemServices,
+  createNoteServices,
   createReminderServices,
+  createStartupIndexServices,
 ];
 
 /** Creates and starts the services of one signed-in account. */

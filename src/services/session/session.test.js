@@ -1,0 +1,186 @@
+import { createFakeDependencies } from '../../../dev/fakes';
+import { buildDocumentFields } from '../../../tests/support/recordFields';
+import { AppError } from '../../domain/errors';
+import { createAppServices } from '../createAppServices';
+
+const OTHER_ACCOUNT = { subject: 'user-2', email: 'user-2@example.com', displayName: 'Other' };
+
+let device;
+let session;
+
+const flushTimers = () => jest.advanceTimersByTimeAsync(0);
+const getStatus = () => session.store.getState().status;
+
+function listAccountData() {
+  const names = [...device.storage.rows.keys(), ...device.keychain.secrets.keys()];
+  return names.filter((name) => name.includes('user-1'));
+}
+
+async function restartApp() {
+  await session?.stop();
+  ({ session } = createAppServices(device));
+  await flushTimers();
+}
+
+async function listDocuments() {
+  const { recordStore } = await session.waitForAccount();
+  await recordStore.waitUntilLoaded();
+  return recordStore.listRecords('document');
+}
+
+async function signInWithDocument() {
+  await session.signIn();
+  const { records } = await session.waitForAccount();
+  await records.saveRecord('document', 'passport', buildDocumentFields());
+}
+
+async function expireSession() {
+  device.authClient.expireSession();
+  await flushTimers();
+}
+
+function throwAccountDeleted() {
+  throw new AppError('account-deleted', 'The account is deleted');
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = createFakeDependencies();
+  device.api.handlers.createProfile = () => ({});
+  device.api.handlers.getAccountStatus = () => ({ status: 'active' });
+  await restartApp();
+});
+
+afterEach(async () => {
+  await session.stop();
+  jest.useRealTimers();
+});
+
+describe('sign-in', () => {
+  it('stays signed out without an error when the prompt is cancelled', async () => {
+    device.identityProvider.setAccount(null);
+
+    await session.signIn();
+
+    expect(getStatus()).toBe('signedOut');
+  });
+
+  it('stays signed out when the profile cannot be created', async () => {
+    delete device.api.handlers.createProfile;
+
+    await expect(session.signIn()).rejects.toMatchObject({ code: 'unavailable' });
+    await restartApp();
+
+    expect(getStatus()).toBe('signedOut');
+  });
+
+  it('restores the account while Firebase Auth never answers (D3)', async () => {
+    await signInWithDocument();
+    device.authClient.subscribe = () => jest.fn();
+
+    await restartApp();
+
+    expect(await listDocuments()).toHaveLength(1);
+  });
+});
+
+describe('sign-out', () => {
+  it('erases the records and keys of the account', async () => {
+    await signInWithDocument();
+
+    await session.signOut();
+
+    expect(listAccountData()).toEqual([]);
+  });
+
+  it('erases on a full disk', async () => {
+    await signInWithDocument();
+    device.storage.setFull(true);
+
+    await session.signOut().catch(device.errorReporter.report);
+
+    expect(listAccountData()).toEqual([]);
+  });
+
+  it('finishes an interrupted erasure at the next start', async () => {
+    await signInWithDocument();
+    device.storage.interceptWrites((_key, value) => value === null && new Promise(jest.fn()));
+    session.signOut();
+    await flushTimers();
+    device.storage.interceptWrites(null);
+
+    await restartApp();
+
+    expect([getStatus(), listAccountData()]).toEqual(['signedOut', []]);
+  });
+});
+
+describe('expired session', () => {
+  it('keeps unsynced records for the same account', async () => {
+    await signInWithDocument();
+    await expireSession();
+    expect(session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
+
+    await session.signIn();
+
+    expect(await listDocuments()).toHaveLength(1);
+  });
+
+  it('shows another account none of the records', async () => {
+    await signInWithDocument();
+    await expireSession();
+    device.identityProvider.setAccount(OTHER_ACCOUNT);
+
+    await session.signIn();
+
+    expect(await listDocuments()).toEqual([]);
+  });
+
+  it('erases nothing while the account status is unknown', async () => {
+    await signInWithDocument();
+    delete device.api.handlers.getAccountStatus;
+
+    await expireSession();
+
+    expect(listAccountData()).toContain('valise/user-1/document/passport');
+  });
+
+  it('erases the account when the server says that it is deleted', async () => {
+    await signInWithDocument();
+    device.api.handlers.getAccountStatus = () => ({ status: 'deleted' });
+
+    await expireSession();
+
+    expect(listAccountData()).toEqual([]);
+  });
+});
+
+describe('account deletion', () => {
+  it('deletes nothing when offline', async () => {
+    await signInWithDocument();
+    device.network.setOnline(false);
+
+    await expect(session.deleteAccount()).rejects.toMatchObject({ code: 'offline' });
+
+    expect(await listDocuments()).toHaveLength(1);
+  });
+
+  it('erases the device when an earlier attempt already succeeded', async () => {
+    await signInWithDocument();
+    device.api.handlers.deleteAccount = throwAccountDeleted;
+
+    await session.deleteAccount();
+
+    expect([getStatus(), listAccountData()]).toEqual(['signedOut', []]);
+  });
+
+  it('erases the device when any call is refused as account-deleted', async () => {
+    await signInWithDocument();
+    device.api.handlers.listChanges = throwAccountDeleted;
+
+    await (await session.waitForAccount()).sync.run();
+    await flushTimers();
+
+    expect([getStatus(), listAccountData()]).toEqual(['signedOut', []]);
+  });
+});
