@@ -1,0 +1,84 @@
+import * as Keychain from 'react-native-keychain';
+
+const USERNAME = 'valise';
+const BIOMETRIC_STORAGE_TYPES = ['keychain', Keychain.STORAGE_TYPE.AES_GCM];
+const UNEXPECTED_ERROR_CODES = [
+  Keychain.ERROR_CODE.INTERNAL_ERROR,
+  Keychain.ERROR_CODE.INVALID_PARAMETERS,
+];
+
+function getBiometricOptions(name, promptTitle) {
+  return {
+    service: name,
+    accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+    authenticationPrompt: { title: promptTitle },
+  };
+}
+
+export function createKeychain({ errorReporter }) {
+  function reportUnexpectedError(error) {
+    if (UNEXPECTED_ERROR_CODES.includes(error.code)) {
+      errorReporter.report(error);
+    }
+  }
+
+  async function getSecret(name) {
+    const credentials = await Keychain.getGenericPassword({ service: name });
+    return credentials ? credentials.password : null;
+  }
+
+  async function setSecret(name, value) {
+    const result = await Keychain.setGenericPassword(USERNAME, value, {
+      service: name,
+      // Background tasks read the device key while the phone is locked.
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    if (!result) {
+      throw new Error(`The keychain did not store the secret "${name}"`);
+    }
+  }
+
+  async function getBiometricSecret(name, promptTitle) {
+    try {
+      const credentials = await Keychain.getGenericPassword(getBiometricOptions(name, promptTitle));
+      return credentials
+        ? { status: 'ok', value: credentials.password }
+        : { status: 'unavailable' };
+    } catch (error) {
+      reportUnexpectedError(error);
+      const isCancelled = error.code === Keychain.ERROR_CODE.AUTH_CANCELED;
+      return { status: isCancelled ? 'cancelled' : 'unavailable' };
+    }
+  }
+
+  async function setBiometricSecret(name, value, promptTitle) {
+    try {
+      const result = await Keychain.setGenericPassword(USERNAME, value, {
+        ...getBiometricOptions(name, promptTitle),
+        accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+        storage: Keychain.STORAGE_TYPE.AES_GCM,
+      });
+      // Android can fall back to a storage that requires no authentication.
+      if (BIOMETRIC_STORAGE_TYPES.includes(result.storage)) {
+        return true;
+      }
+      await Keychain.resetGenericPassword({ service: name });
+    } catch (error) {
+      reportUnexpectedError(error);
+    }
+    return false;
+  }
+
+  async function removeSecrets(namePrefix) {
+    // `skipUIAuth` would leave the biometric entries out of the list on iOS.
+    const names = await Keychain.getAllGenericPasswordServices();
+    await Promise.all(
+      names
+        .filter((name) => name.startsWith(namePrefix))
+        .map((name) => Keychain.resetGenericPassword({ service: name })),
+    );
+  }
+
+  return { getSecret, setSecret, getBiometricSecret, setBiometricSecret, removeSecrets };
+}
