@@ -1,3 +1,4 @@
+import { getDocumentRecordType } from './documentFile';
 import { getExpiryStatus } from './expiry';
 import { addDays } from './time';
 
@@ -36,7 +37,7 @@ export function sortDocuments(documents, currentDate) {
 
 /** Returns whether `document` belongs to another account. */
 export function isSharedDocument(document) {
-  return document.permission !== undefined;
+  return getDocumentRecordType(document) === 'sharedDocument';
 }
 
 /** Returns when `document` was pinned, or null. A shared document is pinned per device. */

@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDocumentListState } from '../../hooks/documents/useDocumentListState';
+import { useSheetTarget } from '../../hooks/documents/useSheetTarget';
+import { useTogglePin } from '../../hooks/documents/useTogglePin';
+import { useDocument } from '../../hooks/useRecords';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { spacing } from '../../theme';
+import Fab from '../common/Fab';
+import DocumentActionSheet from './DocumentActionSheet';
+import DocumentListHeader from './DocumentListHeader';
+import DocumentListPlaceholder from './DocumentListPlaceholder';
+import DocumentRow from './DocumentRow';
+import FolderSheet from './FolderSheet';
+
+// By default FlashList keeps the visible rows in place, which would hide rows inserted above them.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+export default function DocumentList({ documents, folderNames, search }) {
+  const { t } = useTranslation();
+  const listState = useDocumentListState();
+  const refreshProps = useSyncRefresh();
+  const togglePin = useTogglePin();
+  const actionSheet = useSheetTarget();
+  const folderSheet = useSheetTarget();
+  const actionDocument = useDocument(actionSheet.target?.id) ?? actionSheet.target;
+  const listRef = useRef(null);
+  const { results, query, filters, selectedFolderId } = search;
+  const showActions = actionSheet.open;
+
+  const searchKey = JSON.stringify([query, filters]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  const renderRow = useCallback(
+    ({ item, index }) => (
+      <DocumentRow
+        document={item}
+        isFirst={index === 0}
+        isLast={index === results.length - 1}
+        onTogglePin={togglePin}
+        onShowActions={showActions}
+      />
+    ),
+    [results.length, togglePin, showActions],
+  );
+
+  function addDocument() {
+    const params = selectedFolderId === null ? {} : { folderId: selectedFolderId };
+    router.push({ pathname: '/document/form', params });
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="document-list"
+        data={results}
+        renderItem={renderRow}
+        keyExtractor={(document) => document.id}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <DocumentListHeader
+            documents={documents}
+            folderNames={folderNames}
+            search={search}
+            onShowActions={showActions}
+            onEditFolder={folderSheet.open}
+          />
+        }
+        ListEmptyComponent={
+          <DocumentListPlaceholder
+            listState={listState}
+            search={search}
+            folderNames={folderNames}
+            onAdd={addDocument}
+          />
+        }
+        {...refreshProps}
+      />
+      {(results.length > 0 || search.isNarrowed || listState === 'loading') && (
+        <Fab label={t('documents.add')} onPress={addDocument} />
+      )}
+      {actionDocument && (
+        <DocumentActionSheet
+          document={actionDocument}
+          isOpen={actionSheet.isOpen}
+          onClose={actionSheet.close}
+        />
+      )}
+      <FolderSheet
+        isOpen={folderSheet.isOpen}
+        folderId={folderSheet.target}
+        folderNames={folderNames}
+        onSaved={(folderId) => search.setFilter('folderIds', [folderId])}
+        onClose={folderSheet.close}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.listBottomPadding },
+});

@@ -1,0 +1,10 @@
+import { getDocumentReminderMs, getDocumentReminderWallClock } from '../../domain/reminderTimes';
+import { useNowMs, useTimeZone } from '../useNow';
+
+/** Returns `{ wallClock, isPast }` for the expiry reminder of `fields`, or null without one. */
+export function useDocumentReminder(fields) {
+  const nowMs = useNowMs();
+  const timeZone = useTimeZone();
+  const wallClock = getDocumentReminderWallClock(fields);
+  return wallClock && { wallClock, isPast: getDocumentReminderMs(fields, timeZone) <= nowMs };
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices } from '../useServices';
+
+/** Reopens the document form when the app was destroyed while that form had a picker open. */
+export function useDraftRecovery() {
+  const { documentDraft, errorReporter } = useServices();
+
+  useEffect(() => {
+    let isMounted = true;
+    documentDraft
+      .loadDraft()
+      .then((draft) => {
+        if (draft && isMounted) {
+          const params = draft.isNew ? {} : { id: draft.documentId };
+          router.navigate({ pathname: '/document/form', params });
+        }
+      })
+      .catch((error) => errorReporter.report(error));
+    return () => {
+      isMounted = false;
+    };
+  }, [documentDraft, errorReporter]);
+}

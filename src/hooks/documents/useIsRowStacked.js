@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_SINGLE_LINE_WIDTH = 340;
+
+/** Returns whether a narrow screen or large text leaves no room for a badge beside a title. */
+export function useIsRowStacked() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SINGLE_LINE_WIDTH;
+}

@@ -1,0 +1,16 @@
+import { isSharedDocument } from '../../domain/documentList';
+
+/** Creates the use cases that change a document. */
+export function createDocuments({ records, clock }) {
+  /** Pins or unpins an own document on every device, or a shared one on this device only. */
+  async function setPinned(document, isPinned) {
+    const pinnedAt = isPinned ? new Date(clock.getNowMs()).toISOString() : null;
+    if (isSharedDocument(document)) {
+      await records.updateLocal('sharedDocument', document.id, (local) => ({ ...local, pinnedAt }));
+    } else {
+      await records.saveRecord('document', document.id, { pinnedAt });
+    }
+  }
+
+  return { setPinned };
+}
