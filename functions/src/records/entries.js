@@ -1,0 +1,81 @@
+import { addDays } from '../../../src/domain/time';
+import { getProfileRef, getRecordRef } from '../common/references';
+import { FORMAT_VERSION } from '../common/storedFormat';
+import { toTimestamp } from '../common/timestamps';
+
+// An entry is the Firestore document of one record: `record`, which its owner's devices receive,
+// beside the fields that only the server uses.
+
+const INITIAL_ENTRY_FIELDS = {
+  document: { commentCount: 0, commentSequence: 0, replacedById: null, cleanUpAt: null },
+  note: { contentRevisions: {} },
+};
+
+const INITIAL_RECORD_FIELDS = {
+  folder: { system: false },
+  document: {
+    status: 'uploading',
+    fileKey: null,
+    mimeType: null,
+    sizeBytes: null,
+    sha256: null,
+    previewKey: null,
+    thumbnailKey: null,
+    pageCount: null,
+    previousFile: null,
+  },
+};
+
+export function createEntry({ ownerId, type }) {
+  return { formatVersion: FORMAT_VERSION, ownerId, type, ...INITIAL_ENTRY_FIELDS[type] };
+}
+
+/** Returns the server-written fields of a record that has not been stored yet. */
+export function createRecord({ ownerId, type, id }, nowMs) {
+  return {
+    id,
+    ownerId,
+    revision: 0,
+    createdAt: toTimestamp(nowMs),
+    updatedAt: toTimestamp(nowMs),
+    deletedAt: null,
+    mutationIds: {},
+    ...INITIAL_RECORD_FIELDS[type],
+  };
+}
+
+export function isEntryLive(entry) {
+  return entry !== null && entry.record.deletedAt === null;
+}
+
+function getReminderDate({ expiryDate, expiryReminderDays }) {
+  return expiryDate && expiryReminderDays ? addDays(expiryDate, -expiryReminderDays) : null;
+}
+
+/**
+ * Writes `entry` with the next revision and the account's next sequence number, and returns it.
+ * `profile` is the owner's, read in `transaction`; `addedRecordCount` and `addedFileBytes` may be
+ * negative. Every write of a record goes through here, which is what makes `listChanges` complete.
+ */
+export function writeEntry(
+  transaction,
+  firestore,
+  { profile, entry, addedRecordCount = 0, addedFileBytes = 0 },
+) {
+  const { ownerId, type } = entry;
+  const sequence = profile.sequence + 1;
+  const record = { ...entry.record, revision: entry.record.revision + 1 };
+  const writtenEntry = {
+    ...entry,
+    sequence,
+    record,
+    ...(type === 'document' && { reminderDate: getReminderDate(record) }),
+  };
+  transaction.set(getRecordRef(firestore, { ownerId, type, id: record.id }), writtenEntry);
+  transaction.update(getProfileRef(firestore, ownerId), {
+    sequence,
+    recordCount: profile.recordCount + addedRecordCount,
+    fileBytes: profile.fileBytes + addedFileBytes,
+  });
+  return writtenEntry;
+}

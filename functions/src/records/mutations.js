@@ -1,0 +1,126 @@
+import { AppError } from '../../../src/domain/errors';
+import { applyChanges, hasAtomicChange, RECORD_TYPES } from '../../../src/domain/recordTypes';
+import { SYSTEM_FOLDERS } from '../../../src/domain/schemas/folder';
+import { assertOwnProfileActive } from '../account/profiles';
+import { assertWithinLimit } from '../common/limits';
+import { getProfileRef, getRecordRef } from '../common/references';
+import { readAll, replaceLoneSurrogates } from '../common/storedFormat';
+import { toTimestamp } from '../common/timestamps';
+import { listReferencedKeys, releaseFiles } from '../files/storedFiles';
+import { createEntry, createRecord, isEntryLive, writeEntry } from './entries';
+
+function assertNotSystemFolder(type, id) {
+  if (type === 'folder' && SYSTEM_FOLDERS.some((folder) => folder.id === id)) {
+    throw new AppError('permission-denied', `The system folder "${id}" cannot be changed`);
+  }
+}
+
+function assertAtomicFieldsComplete(type, changes) {
+  const field = RECORD_TYPES[type].atomicFields.find((name) => !(name in changes));
+  if (field && hasAtomicChange(type, changes)) {
+    throw new AppError('invalid-input', `changes has an atomic field of ${type} but not ${field}`, {
+      details: { field },
+    });
+  }
+}
+
+function isMutationApplied({ mutationIds }, { deviceId, mutationId }) {
+  return Object.hasOwn(mutationIds, deviceId) && mutationId <= mutationIds[deviceId];
+}
+
+function hasNoteConflict(entry, { deviceId, baseRevision }) {
+  return (
+    !isEntryLive(entry) ||
+    Object.entries(entry.contentRevisions).some(
+      ([writerId, revision]) => writerId !== deviceId && revision > baseRevision,
+    )
+  );
+}
+
+/** Runs `applyMutation` in a transaction, unless the record already includes `mutation`. */
+function runMutation(type, mutation, { firestore, userId, nowMs }, applyMutation) {
+  assertNotSystemFolder(type, mutation.id);
+  const address = { ownerId: userId, type, id: mutation.id };
+
+  return firestore.runTransaction(async (transaction) => {
+    const [profile, storedEntry] = await readAll(transaction, [
+      getProfileRef(firestore, userId),
+      getRecordRef(firestore, address),
+    ]);
+    assertOwnProfileActive(profile, userId);
+    if (storedEntry && isMutationApplied(storedEntry.record, mutation)) {
+      return { record: storedEntry.record };
+    }
+    const entry = storedEntry ?? { ...createEntry(address), record: createRecord(address, nowMs) };
+    const mutationIds = { ...entry.record.mutationIds, [mutation.deviceId]: mutation.mutationId };
+    return applyMutation({ transaction, profile, entry, mutationIds, isNew: !storedEntry });
+  });
+}
+
+/** Merges `mutation.changes` into the caller's record, creating it if the id is new. */
+export function saveRecord(type, mutation, context) {
+  const { firestore, nowMs } = context;
+  const { deviceId, changes } = mutation;
+  assertAtomicFieldsComplete(type, changes);
+  const isNoteContentChange = type === 'note' && hasAtomicChange(type, changes);
+
+  return runMutation(type, mutation, context, (state) => {
+    const { transaction, profile, entry, mutationIds, isNew } = state;
+    if (isNoteContentChange && hasNoteConflict(entry, mutation)) {
+      return { record: entry.record, isConflict: true };
+    }
+    if (!isEntryLive(entry)) {
+      return { record: entry.record };
+    }
+    const fields = replaceLoneSurrogates(applyChanges(type, entry.record, changes));
+    if (isNew) {
+      assertWithinLimit('accountRecordCount', profile.recordCount + 1);
+    }
+    const changedEntry = {
+      ...entry,
+      record: { ...entry.record, ...fields, mutationIds, updatedAt: toTimestamp(nowMs) },
+      ...(isNoteContentChange && {
+        contentRevisions: { ...entry.contentRevisions, [deviceId]: entry.record.revision + 1 },
+      }),
+    };
+    const { record } = writeEntry(transaction, firestore, {
+      profile,
+      entry: changedEntry,
+      addedRecordCount: isNew ? 1 : 0,
+    });
+    return { record };
+  });
+}
+
+/**
+ * Replaces the caller's record with a tombstone. Every access check reads the document, so its
+ * links and grants end here; `cleanUpAt` has the scheduled clean-up remove them and its comments.
+ */
+export function deleteRecord(type, mutation, context) {
+  const { firestore, nowMs } = context;
+  const deletedAt = toTimestamp(nowMs);
+
+  return runMutation(type, mutation, context, async (state) => {
+    const { transaction, profile, entry, mutationIds, isNew } = state;
+    if (!isEntryLive(entry)) {
+      return { record: entry.record };
+    }
+    const { id, revision } = entry.record;
+    const releasedBytes = await releaseFiles(
+      transaction,
+      context,
+      listReferencedKeys(entry.record),
+    );
+    const { record } = writeEntry(transaction, firestore, {
+      profile,
+      entry: {
+        ...createEntry(entry),
+        record: { id, revision, deletedAt, mutationIds },
+        ...(type === 'document' && { cleanUpAt: deletedAt }),
+      },
+      addedRecordCount: isNew ? 0 : -1,
+      addedFileBytes: -releasedBytes,
+    });
+    return { record };
+  });
+}

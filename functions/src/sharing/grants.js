@@ -1,0 +1,97 @@
+import pick from 'lodash/pick';
+import { AppError } from '../../../src/domain/errors';
+import { findAuthUser } from '../account/authUsers';
+import { isProfileActive } from '../account/profiles';
+import { assertWithinLimit } from '../common/limits';
+import { getGrantRef, getProfileRef, queryByDocument } from '../common/references';
+import { FORMAT_VERSION, readAll, readOne } from '../common/storedFormat';
+import { toTimestamp } from '../common/timestamps';
+import { isGrantActive, requireAccess, requireShareableDocument } from './access';
+import { countAttempt } from './rateLimits';
+
+/** Returns what the owner sees of `grant`. */
+export function toGrantSummary(grant) {
+  return pick(grant, [
+    'id',
+    'recipientUserId',
+    'recipientEmail',
+    'recipientName',
+    'permission',
+    'createdAt',
+  ]);
+}
+
+export function queryActiveGrants(firestore, address) {
+  return queryByDocument(firestore, 'grants', address).where('revokedAt', '==', null);
+}
+
+function createRecipientNotFoundError() {
+  return new AppError('recipient-not-found', 'No verified, active account has this email');
+}
+
+// The attempt is committed before the look-up, so that look-ups which find nobody count too.
+async function findRecipientId(input, context) {
+  const { firestore, auth, userId } = context;
+  await firestore.runTransaction(async (transaction) => {
+    await requireShareableDocument(transaction, context, input);
+    await countAttempt(transaction, context, 'hourlyEmailLookupCount');
+  });
+  const authUser = await findAuthUser(auth.getUserByEmail(input.email));
+  if (authUser?.uid === userId) {
+    throw new AppError('recipient-is-owner', "email is the document owner's own address");
+  }
+  if (!authUser?.emailVerified || authUser.disabled) {
+    throw createRecipientNotFoundError();
+  }
+  return authUser.uid;
+}
+
+/** Grants `permission` to the account with `email`, or changes the permission of its grant. */
+export async function grantAccess(input, context) {
+  const { firestore, nowMs } = context;
+  const { ownerId, documentId, email, permission } = input;
+  const recipientUserId = await findRecipientId(input, context);
+  const grantRef = getGrantRef(firestore, { ownerId, documentId, recipientUserId });
+
+  return firestore.runTransaction(async (transaction) => {
+    await requireShareableDocument(transaction, context, input);
+    const [recipientProfile, storedGrant] = await readAll(transaction, [
+      getProfileRef(firestore, recipientUserId),
+      grantRef,
+    ]);
+    if (!isProfileActive(recipientProfile)) {
+      throw createRecipientNotFoundError();
+    }
+    if (!isGrantActive(storedGrant)) {
+      const { docs } = await transaction.get(queryActiveGrants(firestore, input).select());
+      assertWithinLimit('documentGrantCount', docs.length + 1);
+    }
+    const grant = {
+      formatVersion: FORMAT_VERSION,
+      id: grantRef.id,
+      ownerId,
+      documentId,
+      recipientUserId,
+      recipientEmail: email,
+      recipientName: recipientProfile.displayName,
+      permission,
+      createdAt: isGrantActive(storedGrant) ? storedGrant.createdAt : toTimestamp(nowMs),
+      revokedAt: null,
+    };
+    transaction.set(grantRef, grant);
+    return { grant: toGrantSummary(grant) };
+  });
+}
+
+export function revokeGrant(input, context) {
+  const { firestore, nowMs } = context;
+  const grantRef = getGrantRef(firestore, input);
+
+  return firestore.runTransaction(async (transaction) => {
+    await requireAccess(transaction, context, input, 'owner');
+    if (isGrantActive(await readOne(transaction, grantRef))) {
+      transaction.update(grantRef, { revokedAt: toTimestamp(nowMs) });
+    }
+    return {};
+  });
+}
