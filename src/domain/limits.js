@@ -19,6 +19,7 @@ export const LIMITS = {
   accountRecordCount: 50_000,
   accountFileBytes: 2048 * MEBIBYTE,
   documentGrantCount: 100,
+  documentLinkCount: 100,
   documentCommentCount: 1000,
   hourlyEmailLookupCount: 30,
   hourlyCommentCount: 120,
