@@ -1,0 +1,44 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { typography } from '../../theme';
+
+/** A themed `TextInput` without a frame. Inside a `Sheet` it lifts the sheet above the keyboard. */
+export default function BareTextInput({ onFocus, style, ...inputProps }) {
+  const { colors, isDark } = useTheme();
+  // The argument makes the hook return null outside a sheet.
+  const sheet = useBottomSheetInternal(true);
+
+  function handleFocus(event) {
+    const target = event?.nativeEvent.target;
+    sheet?.animatedKeyboardState.set((state) => ({ ...state, target }));
+    onFocus?.(event);
+  }
+
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      maxFontSizeMultiplier={2}
+      onFocus={handleFocus}
+      style={[styles.input, { color: colors.textPrimary }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+// A line height misaligns single-line inputs on iOS.
+const { fontFamily, fontSize, letterSpacing } = typography.input;
+
+const styles = StyleSheet.create({
+  input: {
+    fontFamily,
+    fontSize,
+    letterSpacing,
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,54 @@
+import xor from 'lodash/xor';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import Chip, { CHIP_TARGET_PADDING } from './Chip';
+import ChipScroller from './ChipScroller';
+
+/** A choice among `options`: one scrolling row, or a grid of `columns`. */
+export default function ChipRow({
+  options,
+  value,
+  onChange,
+  onLongPress,
+  isMultiple = false,
+  columns,
+  label,
+  style,
+  children,
+}) {
+  // The basis lets exactly `columns` chips fit; one with a longer label keeps its natural width.
+  const columnStyle = columns && { flexGrow: 1, minWidth: `${100 / columns - 3}%` };
+  const chips = options.map(({ value: optionValue, ...chipProps }) => (
+    <Chip
+      key={String(optionValue)}
+      role={isMultiple ? 'checkbox' : 'radio'}
+      isSelected={isMultiple ? value.includes(optionValue) : value === optionValue}
+      isDense={Boolean(columns)}
+      onPress={() => onChange(isMultiple ? xor(value, [optionValue]) : optionValue)}
+      onLongPress={onLongPress && (() => onLongPress(optionValue))}
+      style={columnStyle}
+      {...chipProps}
+    />
+  ));
+  const Container = columns ? View : ChipScroller;
+  return (
+    <Container
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[columns && styles.grid, style]}
+    >
+      {chips}
+      {children}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.chipGap,
+    rowGap: spacing.chipGap - 2 * CHIP_TARGET_PADDING,
+    marginVertical: -CHIP_TARGET_PADDING,
+  },
+});

@@ -1,0 +1,16 @@
+import { useDeviceTime } from './useDeviceTime';
+
+/** Returns the time in epoch milliseconds, updated every minute and on foreground. */
+export function useNowMs() {
+  return useDeviceTime((state) => state.nowMs);
+}
+
+/** Returns the device's date as `YYYY-MM-DD`, updated at midnight and on foreground. */
+export function useCurrentDate() {
+  return useDeviceTime((state) => state.settings.currentDate);
+}
+
+/** Returns the device's IANA time zone. */
+export function useTimeZone() {
+  return useDeviceTime((state) => state.settings.timeZone);
+}

@@ -1,0 +1,25 @@
+import { createContext, useContext, useMemo } from 'react';
+import { AppError } from '../domain/errors';
+import { getErrorText } from '../i18n/getErrorText';
+import { useServices } from './useServices';
+
+/** Holds the function that replaces the visible toast. */
+export const ToastContext = createContext(null);
+
+/** Returns the stable functions `showToast(message, { onUndo })` and `showErrorToast(error)`. */
+export function useToast() {
+  const setToast = useContext(ToastContext);
+  const { errorReporter } = useServices();
+  return useMemo(
+    () => ({
+      showToast: (message, { onUndo } = {}) => setToast({ message, onUndo }),
+      showErrorToast(error) {
+        if (!(error instanceof AppError)) {
+          errorReporter.report(error);
+        }
+        setToast({ message: getErrorText(error), isError: true });
+      },
+    }),
+    [setToast, errorReporter],
+  );
+}

@@ -1,0 +1,20 @@
+export default {
+  tabs: {
+    index: 'Documents',
+    tasks: 'Tasks',
+    notes: 'Notes',
+    shared: 'Shared',
+    settings: 'Settings',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+    retry: 'Try again',
+  },
+  storage: {
+    loadFailed: 'Valise couldn’t read what’s saved on this phone',
+    unreadable_one: '{{count}} saved item couldn’t be read',
+    unreadable_other: '{{count}} saved items couldn’t be read',
+    advice: 'Nothing was erased. Close Valise and open it again.',
+  },
+};

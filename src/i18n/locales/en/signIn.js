@@ -1,0 +1,23 @@
+export default {
+  tagline: 'Your documents, dates and notes.\nPacked and ready when you are.',
+  continueWithGoogle: 'Continue with Google',
+  privacyNote: 'Private until you choose to share',
+  failed: 'Sign-in failed, try again',
+  expiredTitle: 'You’ve been signed out',
+  expiredMessage: 'Sign in with the same account to get back everything on this phone.',
+  illustration: {
+    airline: 'EXAMPLE AIR',
+    specimen: 'SPECIMEN',
+    origin: 'LHR',
+    destination: 'LIS',
+    country: 'REPUBLIC OF EXAMPLIA',
+    passport: 'PASSPORT',
+    nameLabel: 'Name',
+    name: 'SAMPLE, ALEX',
+    numberLabel: 'Number',
+    number: 'XS2047719',
+    expiryLabel: 'Expires',
+    expiry: '13 APR 2037',
+    readyOffline: 'Ready offline',
+  },
+};
