@@ -7,6 +7,7 @@ import { createItemServices } from './items';
 import { createNoteServices } from './notes';
 import { createRecords } from './records';
 import { createReminderServices } from './reminders';
+import { createSharingServices } from './sharing';
 import { createStartupIndexServices } from './startupIndex';
 import { subscribeToResume } from './subscribeToResume';
 import { createSync } from './sync/sync';
@@ -17,6 +18,7 @@ const FEATURE_FACTORIES = [
   createItemServices,
   createNoteServices,
   createReminderServices,
+  createSharingServices,
   createStartupIndexServices,
 ];
 
