@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import { isSharedDocument } from './documentList';
 
 const FILE_FIELDS = [
   'fileKey',
@@ -35,7 +36,7 @@ export function listFileKeys(file) {
 
 /** Returns the record type of an own or shared `document`. */
 export function getDocumentRecordType(document) {
-  return document.documentId ? 'sharedDocument' : 'document';
+  return isSharedDocument(document) ? 'sharedDocument' : 'document';
 }
 
 /** Returns the type and id of the record that `fileKey` belongs to on a device of `userId`. */

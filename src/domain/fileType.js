@@ -1,3 +1,5 @@
+import { AppError } from './errors';
+
 export const MIME_TYPES = {
   jpeg: 'image/jpeg',
   png: 'image/png',
@@ -50,4 +52,9 @@ export function detectMimeType(bytes) {
 /** Returns the file name extension of a supported `mimeType`, without the dot. */
 export function getFileExtension(mimeType) {
   return FILE_EXTENSIONS[mimeType];
+}
+
+/** Returns the error for a refused file. `reason`: type, size, empty, damaged or pixels. */
+export function createUnsupportedFileError(reason, message, cause) {
+  return new AppError('unsupported-file', message, { details: { reason }, cause });
 }

@@ -1,0 +1,63 @@
+import once from 'lodash/once';
+import { isUnusableEntryError } from './fileCache';
+
+/**
+ * Remembers, per record id, when a document was last used (`usedAtMs`) and its last file that was
+ * complete on this device (`file`). Losing it costs only the eviction order and superseded files.
+ */
+export function createCacheHistory({ user, fileSystem, encryptedFiles, clock }) {
+  const path = `${user.id}/cache-history`;
+  let entries = new Map();
+  let isDirty = false;
+
+  async function readEntries() {
+    try {
+      return JSON.parse(new TextDecoder().decode(await encryptedFiles.readBytes(path)));
+    } catch (error) {
+      if (isUnusableEntryError(error)) {
+        return [];
+      }
+      throw error;
+    }
+  }
+
+  const load = once(async () => {
+    entries = new Map(await readEntries());
+  });
+
+  function updateEntry(id, changes) {
+    entries.set(id, { ...entries.get(id), ...changes });
+    isDirty = true;
+  }
+
+  async function recordUse(id, file) {
+    await load();
+    updateEntry(id, { usedAtMs: clock.getNowMs(), file });
+  }
+
+  function removeOtherEntries(keptIds) {
+    for (const id of entries.keys()) {
+      if (!keptIds.has(id)) {
+        entries.delete(id);
+        isDirty = true;
+      }
+    }
+  }
+
+  async function save() {
+    if (!isDirty) {
+      return;
+    }
+    isDirty = false;
+    const bytes = new TextEncoder().encode(JSON.stringify([...entries]));
+    try {
+      await encryptedFiles.writeBytes(`${path}.partial`, bytes, bytes.length);
+      await fileSystem.moveFile(`${path}.partial`, path);
+    } catch (error) {
+      isDirty = true;
+      throw error;
+    }
+  }
+
+  return { load, getEntry: (id) => entries.get(id), recordUse, removeOtherEntries, save };
+}

@@ -1,0 +1,67 @@
+import { AppError } from '../../domain/errors';
+import { MIME_TYPES } from '../../domain/fileType';
+import { isUnusableEntryError } from './fileCache';
+
+/** Sends the files of one upload and attaches them to their document on the server. */
+export function createUploadTransfer({ api, mediaStore, crypto, fileCache }) {
+  /** Returns `imageKey` once it is uploaded, or null: a lost preview must not block the file. */
+  async function sendImage(imageKey) {
+    let bytes;
+    try {
+      bytes = imageKey && (await fileCache.readBytes(imageKey));
+    } catch (error) {
+      if (!isUnusableEntryError(error)) {
+        throw error;
+      }
+    }
+    if (!bytes) {
+      return null;
+    }
+    const image = {
+      mimeType: MIME_TYPES.jpeg,
+      sizeBytes: bytes.length,
+      sha256: crypto.computeSha256(bytes),
+      readRange: async (start, end) => bytes.subarray(start, end),
+    };
+    await mediaStore.put(image, imageKey);
+    return imageKey;
+  }
+
+  async function sendContent(
+    { fileKey, mimeType, sizeBytes, sha256 },
+    { onProgress, assertCurrent },
+  ) {
+    if (!(await fileCache.hasFile(fileKey))) {
+      throw new AppError('file-corrupt', 'The file of the pending upload is not in the cache');
+    }
+    const reader = await fileCache.openReader(fileKey);
+    async function readRange(start, end) {
+      assertCurrent();
+      return reader.readRange(start, end);
+    }
+    await mediaStore.put({ mimeType, sizeBytes, sha256, readRange }, fileKey, onProgress);
+  }
+
+  /** Returns the updated own or shared record. `assertCurrent` throws to cancel the upload. */
+  async function sendUpload(upload, { onProgress, assertCurrent }) {
+    const { fileKey, pageCount } = upload;
+    const [ownerId, documentId] = fileKey.split('/');
+    const thumbnailKey = await sendImage(upload.thumbnailKey);
+    const previewKey = await sendImage(upload.previewKey);
+    await sendContent(upload, { onProgress, assertCurrent });
+    assertCurrent();
+    const input = { ownerId, documentId, fileKey, previewKey, thumbnailKey, pageCount };
+    try {
+      const { record, sharedDocument } = await api.call('replaceFile', input);
+      return record ?? sharedDocument;
+    } catch (error) {
+      if (error.code === 'upload-corrupt') {
+        // Otherwise a retry would resume the chunks that failed verification.
+        await mediaStore.remove(fileKey);
+      }
+      throw error;
+    }
+  }
+
+  return { sendUpload };
+}
