@@ -1,5 +1,6 @@
 import { createFakeCore } from './core';
 import { createNodeCrypto } from './nodeCrypto';
+import { createFakeReminderAdapters } from './reminders';
 import { createFakeViewerAdapters } from './viewer';
 
 /**
@@ -8,5 +9,10 @@ import { createFakeViewerAdapters } from './viewer';
  */
 export function createFakeDependencies({ nowMs, timeZone, ...overrides } = {}) {
   const core = createFakeCore({ crypto: createNodeCrypto(), nowMs, timeZone, ...overrides });
-  return { ...core, ...createFakeViewerAdapters(core), ...overrides };
+  return {
+    ...core,
+    ...createFakeViewerAdapters(core),
+    ...createFakeReminderAdapters(core),
+    ...overrides,
+  };
 }

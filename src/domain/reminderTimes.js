@@ -1,7 +1,17 @@
-import { MINUTE_MS, addDays, getDatePart, getTimePart, isValidTimeZone, toEpochMs } from './time';
+import {
+  MINUTE_MS,
+  addDays,
+  getDatePart,
+  getTimePart,
+  isValidTimeZone,
+  toEpochMs,
+  toWallClock,
+} from './time';
 
 /** The time of day of document reminders, and the one that all-day offsets count from. */
-export const DEFAULT_REMINDER_TIME = '09:00';
+const DEFAULT_REMINDER_TIME = '09:00';
+
+export const DEFAULT_QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 
 /** Returns the zone of `item.start`: its own if this device knows it, else `deviceZone`. */
 export function getItemTimeZone(item, deviceZone) {
@@ -34,12 +44,16 @@ export function getDocumentReminderMs(document, zone) {
   return wallClock === null ? null : toEpochMs(wallClock, zone);
 }
 
-/** Returns whether `time` ('HH:mm') is in the quiet hours, which exclude their end. */
-export function isInQuietHours(time, { quietStart, quietEnd }) {
+function isInQuietHours(time, { quietStart, quietEnd }) {
   if (!quietStart || !quietEnd) {
     return false;
   }
   return quietStart <= quietEnd
     ? time >= quietStart && time < quietEnd
     : time >= quietStart || time < quietEnd;
+}
+
+/** Returns whether a reminder sounds. Quiet hours include their start and exclude their end. */
+export function hasReminderSound({ style, fireAt }, quietHours, zone) {
+  return style === 'urgent' || !isInQuietHours(getTimePart(toWallClock(fireAt, zone)), quietHours);
 }

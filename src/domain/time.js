@@ -13,6 +13,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Zones change their offset at most once a day, and only on a quarter hour of UTC.
+const TRANSITION_STEP_MS = 15 * MINUTE_MS;
+
 /** Returns the date of a date or wall clock. */
 export function getDatePart(wallClock) {
   return wallClock.slice(0, 10);
@@ -58,21 +61,16 @@ function readUtcOffsetMs(epochMs, zone) {
 }
 
 // Every dayjs zone conversion calls Intl, which Hermes implements over a slow native bridge.
-const getDayStartOffsetMs = memoize(
-  (dayIndex, zone) => readUtcOffsetMs(dayIndex * DAY_MS, zone),
-  (dayIndex, zone) => `${dayIndex}${zone}`,
-);
-
-/** Returns the UTC offset of `zone` if it is constant within a day of `epochMs`, else null. */
-function getConstantOffsetMs(epochMs, zone) {
-  const dayIndex = Math.floor(epochMs / DAY_MS);
-  const offsetMs = getDayStartOffsetMs(dayIndex - 1, zone);
-  return offsetMs === getDayStartOffsetMs(dayIndex + 2, zone) ? offsetMs : null;
-}
+const getCachedOffsetMs = memoize(readUtcOffsetMs, (epochMs, zone) => `${epochMs}${zone}`);
 
 /** Returns how far the wall clock of `zone` is ahead of UTC at `epochMs`. */
 export function getUtcOffsetMs(epochMs, zone) {
-  return getConstantOffsetMs(epochMs, zone) ?? readUtcOffsetMs(epochMs, zone);
+  const dayStartMs = Math.floor(epochMs / DAY_MS) * DAY_MS;
+  const offsetMs = getCachedOffsetMs(dayStartMs, zone);
+  if (offsetMs === getCachedOffsetMs(dayStartMs + DAY_MS, zone)) {
+    return offsetMs;
+  }
+  return getCachedOffsetMs(Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS, zone);
 }
 
 /** Returns the wall clock of `zone` at `epochMs`. */
@@ -91,8 +89,12 @@ export function getLocalDate(nowMs, zone) {
  */
 export function toEpochMs(wallClock, zone) {
   const utcMs = parseAsUtc(wallClock);
-  const offsetMs = getConstantOffsetMs(utcMs, zone);
-  return offsetMs === null ? dayjs.tz(wallClock, zone).valueOf() : utcMs - offsetMs;
+  const offsetsMs = [getUtcOffsetMs(utcMs - DAY_MS, zone), getUtcOffsetMs(utcMs + DAY_MS, zone)];
+  // Around a transition, both offsets match a repeated time and neither matches a skipped one.
+  const matchingOffsetMs = offsetsMs.find(
+    (offsetMs) => getUtcOffsetMs(utcMs - offsetMs, zone) === offsetMs,
+  );
+  return utcMs - (matchingOffsetMs ?? offsetsMs[0]);
 }
 
 /** Returns whether this device's time zone database contains `zone`. */

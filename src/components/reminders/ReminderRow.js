@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import Badge from '../common/Badge';
+import Divider from '../common/Divider';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+const TIME_COLUMN_WIDTH = 64;
+
+/** One reminder, which opens its item or document. `dateText` is omitted under a dated header. */
+export default function ReminderRow({ reminder, timeText, dateText, hasDivider }) {
+  const { t } = useTranslation();
+  const { title, sourceType, sourceId, channel, kind } = reminder;
+  const gentleKey =
+    channel === 'quiet' ? 'reminders.status.silent' : 'common.reminderStyles.gentle.label';
+  return (
+    <View>
+      {hasDivider && <Divider inset={spacing.lg + TIME_COLUMN_WIDTH + spacing.sm} />}
+      <Touchable
+        feedback="highlight"
+        style={styles.row}
+        onPress={() => router.push(`/${sourceType}/${sourceId}`)}
+      >
+        <View style={styles.time}>
+          <Text variant="bodyStrong">{timeText}</Text>
+          {dateText && (
+            <Text variant="caption" color="textSecondary">
+              {dateText}
+            </Text>
+          )}
+        </View>
+        <Text numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {channel === 'urgent' ? (
+          <Badge
+            tone="accent"
+            icon="alarm-outline"
+            label={t('common.reminderStyles.urgent.label')}
+          />
+        ) : (
+          channel && (
+            <Text variant="caption" color="textSecondary" style={styles.style}>
+              {t(kind === 'snooze' ? 'reminders.status.snoozed' : gentleKey)}
+            </Text>
+          )
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.minTouchTargetSize,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.rowPadding,
+    paddingVertical: spacing.chipGap,
+  },
+  time: { minWidth: TIME_COLUMN_WIDTH, maxWidth: '40%' },
+  title: { flex: 1 },
+  style: { paddingHorizontal: spacing.sm },
+});
