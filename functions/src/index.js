@@ -7,6 +7,7 @@ import { invokeCallable } from './callables';
 import { toHttpsError } from './common/httpsErrors';
 import { handleDownloadRequest } from './files/downloads';
 import { JOBS } from './jobs';
+import { handlePublicPageRequest } from './publicPage/handleRequest';
 
 initializeApp();
 
@@ -68,6 +69,11 @@ export const listComments = defineCallable('listComments');
 // The URL is the only credential and no cookie is involved, so any origin may request it.
 export const downloadFile = onRequest({ ...FILE_OPTIONS, cors: true }, (request, response) =>
   handleDownloadRequest(request, response, createContext()),
+);
+
+// The function's name is the first segment of a public link: /s/<token>.
+export const s = onRequest(FILE_OPTIONS, (request, response) =>
+  handlePublicPageRequest(request, response, createContext()),
 );
 
 export const sendExpiryBackups = defineJob('sendExpiryBackups');

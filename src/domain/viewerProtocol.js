@@ -1,6 +1,6 @@
 /** Messages that the app sends to the viewer page, as JSON `{ type, ...payload }`. */
 export const APP_MESSAGES = {
-  /** `{ mimeType, sizeBytes, pageNumber, rotation }`: displays a file. */
+  /** `{ mimeType, sizeBytes }`: displays the first page of a file. */
   open: 'open',
   /** `{ sizeBytes }`: requests the page count, preview and thumbnail of a PDF. */
   inspect: 'inspect',
@@ -40,3 +40,9 @@ export async function encodeChunkMessage(file, { start, end }, encodeBase64) {
   const bytes = await file.readRange(start, end);
   return encodeMessage(APP_MESSAGES.chunk, { base64: encodeBase64(bytes) });
 }
+
+/** The margin around a fitted page. The native preview uses it too, so that the two coincide. */
+export const STAGE_PADDING = 6;
+
+/** Applies to swipes in the page and to those on the native views around it. */
+export const MIN_SWIPE_DISTANCE = 56;

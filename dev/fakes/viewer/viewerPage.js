@@ -18,7 +18,7 @@ export function createFakeViewerPage({ onMessage, onError }) {
 
   function reportOpened() {
     send(PAGE_MESSAGES.opened, { pageCount });
-    send(PAGE_MESSAGES.rendered, { pageNumber: openRequest.pageNumber });
+    send(PAGE_MESSAGES.rendered, { pageNumber: 1 });
   }
 
   function continueReading() {

@@ -1,7 +1,7 @@
 export default {
-  close: 'Close',
   share: 'Share file',
   rotate: 'Rotate',
+  zoomHint: 'Pinch or double-tap to zoom',
   preview: 'Preview of {{title}}',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   previousPage: 'Previous page',
@@ -13,11 +13,9 @@ export default {
   expires: 'Expires {{date}}',
   expired: 'Expired {{date}}',
   swipeFor: 'Swipe for {{title}}',
-  swipeBackFor: 'Swipe back for {{title}}',
-  showDocument: 'Show {{title}}',
-  pinnedPosition: 'Pinned document {{position}} of {{count}}',
-  retry: 'Retry',
-  downloading: { title: 'Downloading', message: '{{percent}}% of the file is on this phone.' },
+  position: '{{position}} of {{total}}',
+  showNext: 'Pinned document {{position}} of {{total}}. Show {{title}}',
+  downloading: { title: 'Downloading', message: 'The file opens as soon as it is on this phone.' },
   missing: { title: 'Not on this phone' },
   damaged: {
     title: 'This file can’t be shown',
@@ -31,14 +29,12 @@ export default {
   notFound: {
     title: 'Document not found',
     message: 'It was deleted or is no longer shared with you.',
-    action: 'Back to documents',
   },
   password: {
     title: 'This PDF has a password',
-    message: 'Enter the password that came with it. Valise doesn’t save it.',
+    message: 'Valise doesn’t save it.',
     label: 'PDF password',
     submit: 'Open',
-    required: 'Enter the password',
     incorrect: 'Wrong password, try again',
   },
   errors: {
