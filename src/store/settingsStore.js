@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { DEFAULT_QUIET_HOURS } from '../domain/reminderTimes';
 import { readAppValue, writeAppValue } from './storedFormat';
 
 const SETTINGS_VALUE = 'settings';
 
 const DEFAULT_SETTINGS = {
   defaultStyle: 'gentle',
-  quietStart: '22:00',
-  quietEnd: '07:00',
+  ...DEFAULT_QUIET_HOURS,
   appLock: false,
   appearance: 'system',
 };
