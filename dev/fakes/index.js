@@ -1,4 +1,5 @@
 import { createFakeCore } from './core';
+import { createFakeFileAdapters } from './files';
 import { createNodeCrypto } from './nodeCrypto';
 import { createFakeReminderAdapters } from './reminders';
 import { createFakeViewerAdapters } from './viewer';
@@ -11,6 +12,7 @@ export function createFakeDependencies({ nowMs, timeZone, ...overrides } = {}) {
   const core = createFakeCore({ crypto: createNodeCrypto(), nowMs, timeZone, ...overrides });
   return {
     ...core,
+    ...createFakeFileAdapters(core),
     ...createFakeViewerAdapters(core),
     ...createFakeReminderAdapters(core),
     ...overrides,

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
+import { subscribeToResume } from '../subscribeToResume';
 import { reportUnexpectedError } from './reportUnexpectedError';
-import { subscribeToRetryEvents } from './subscribeToRetryEvents';
 
 const MAINTENANCE_DELAY_MS = 500;
 
@@ -80,7 +80,7 @@ export function createCacheMaintenance(context) {
     unsubscribers = [
       recordStore.state.subscribe(schedule),
       context.sync.store.subscribe(schedule),
-      subscribeToRetryEvents(context, () => run({ isRetry: true })),
+      subscribeToResume(context, () => run({ isRetry: true })),
     ];
     schedule();
   }

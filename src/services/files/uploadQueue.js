@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { getDocumentRecordType } from '../../domain/documentFile';
 import { AppError, isTransientError } from '../../domain/errors';
+import { subscribeToResume } from '../subscribeToResume';
 import { reportUnexpectedError } from './reportUnexpectedError';
-import { subscribeToRetryEvents } from './subscribeToRetryEvents';
 
 /**
  * Uploads the `local.upload` of own and shared documents, one at a time. The records are the queue,
@@ -62,9 +62,13 @@ export function createUploadQueue(context) {
     try {
       onProgress(0);
       const record = await uploadTransfer.sendUpload(upload, { onProgress, assertCurrent });
-      await records.applyServerRecord(getDocumentRecordType(document), record, {
-        updateLocal: createUpdater(document, removeUpload),
-      });
+      const type = getDocumentRecordType(document);
+      // A shared document that was revoked during the call must not come back.
+      if (recordStore.hasEntry(type, document.id)) {
+        await records.applyServerRecord(type, record, {
+          updateLocal: createUpdater(document, removeUpload),
+        });
+      }
     } catch (error) {
       handleError(error);
       const isWaiting =
@@ -156,7 +160,7 @@ export function createUploadQueue(context) {
     unsubscribers = [
       recordStore.state.subscribe(handleRecordsChange),
       sync.store.subscribe(({ status }) => status === 'failed' && run()),
-      subscribeToRetryEvents(context, () => {
+      subscribeToResume(context, () => {
         isRetryRequested = true;
         run();
       }),

@@ -51,16 +51,8 @@ export function createUploadTransfer({ api, mediaStore, crypto, fileCache }) {
     await sendContent(upload, { onProgress, assertCurrent });
     assertCurrent();
     const input = { ownerId, documentId, fileKey, previewKey, thumbnailKey, pageCount };
-    try {
-      const { record, sharedDocument } = await api.call('replaceFile', input);
-      return record ?? sharedDocument;
-    } catch (error) {
-      if (error.code === 'upload-corrupt') {
-        // Otherwise a retry would resume the chunks that failed verification.
-        await mediaStore.remove(fileKey);
-      }
-      throw error;
-    }
+    const { record, sharedDocument } = await api.call('replaceFile', input);
+    return record ?? sharedDocument;
   }
 
   return { sendUpload };

@@ -1,0 +1,81 @@
+import { LIMITS } from '../../../domain/limits';
+
+const MAX_MEGABYTES = LIMITS.fileBytes / (1024 * 1024);
+
+export default {
+  field: {
+    label: 'File',
+    hint: `JPEG, PNG, HEIC or PDF, up to ${MAX_MEGABYTES} MB`,
+    sources: { camera: 'Camera', library: 'Photos', pdf: 'PDF' },
+    importing: 'Preparing your file…',
+    currentFile: 'Current file',
+    newFile: 'New file',
+    page: 'Page {{number}}',
+    movePageUp: 'Move page {{number}} up',
+    movePageDown: 'Move page {{number}} down',
+    removePage: 'Remove page {{number}}',
+    removeFile: 'Remove file',
+    replaceHelp: 'Choose another file to replace this one.',
+    replacingHelp: 'This replaces the current file when you save.',
+    addPageHelp: 'Add more photos for the back or other pages.',
+    combineHelp: 'These {{count}} photos are saved as one PDF.',
+    cameraDenied: 'Camera access is off. Allow it in Settings to photograph a document.',
+  },
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  types: {
+    'application/pdf': 'PDF',
+    'image/jpeg': 'JPEG',
+    'image/png': 'PNG',
+    'image/heic': 'HEIC',
+  },
+  state: {
+    card: {
+      available: 'Offline',
+      downloading: '{{percent}}%',
+      missing: 'Not saved',
+      previous: 'Old copy',
+    },
+    inline: {
+      available: 'Available offline',
+      downloading: 'Downloading, {{percent}}%',
+      missing: 'Not on this phone',
+      previous: 'Earlier version on this phone',
+    },
+  },
+  missing: {
+    offline: 'You’re offline. It downloads when you’re back online.',
+    'not-downloaded': 'It downloads when you open or pin it.',
+    'not-uploaded': 'It’s still uploading from the phone it was added on.',
+  },
+  preview: {
+    open: 'Open {{title}}',
+    tapToOpen: 'Tap to open',
+    protected: 'Password protected',
+    downloading: 'Downloading',
+  },
+  upload: {
+    uploading: 'Uploading, {{percent}}%',
+    progress: 'Upload progress',
+    waiting: 'Waiting to upload',
+    waitingMessage: 'Saved on this phone. It uploads when you’re back online.',
+    failed: 'Upload failed',
+    keepCurrentFile: 'Keep the previous file',
+  },
+  errors: {
+    'unsupported-file_type': 'Choose a JPEG, PNG, HEIC or PDF file.',
+    'unsupported-file_size': `It’s larger than ${MAX_MEGABYTES} MB. Choose a smaller one.`,
+    'unsupported-file_empty': 'It’s empty. Choose another one.',
+    'unsupported-file_damaged': 'It’s damaged and can’t be opened. Choose another copy.',
+    'unsupported-file_pixels': `It has more than ${LIMITS.imagePixels / 1e6} megapixels. Choose a smaller photo.`,
+    'camera-denied': 'Valise needs the camera to photograph a document.',
+    'picker-failed': 'That file couldn’t be opened. Try again, or choose another one.',
+    'picker-failed_camera': 'The camera couldn’t be opened. Try again, or choose a photo.',
+    offline_download: 'This file isn’t on this phone yet. Go online to download it.',
+    'not-uploaded': 'This file is still uploading from the phone it was added on.',
+    'file-corrupt': 'The copy on this phone is damaged. Choose the file again.',
+    'download-corrupt': 'The file didn’t arrive intact. Try again.',
+    'upload-corrupt': 'The file didn’t arrive intact. Try again.',
+    'upload-incomplete': 'Part of the file didn’t arrive. Try again.',
+  },
+};
