@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDocumentListState } from '../../hooks/documents/useDocumentListState';
 import { useSheetTarget } from '../../hooks/documents/useSheetTarget';
-import { useTogglePin } from '../../hooks/documents/useTogglePin';
-import { useDocument } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import Fab from '../common/Fab';
@@ -22,11 +21,10 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export default function DocumentList({ documents, folderNames, search }) {
   const { t } = useTranslation();
   const listState = useDocumentListState();
-  const refreshProps = useSyncRefresh();
-  const togglePin = useTogglePin();
+  const { sharedDocuments } = useServices();
+  const refreshProps = useSyncRefresh(sharedDocuments.refresh);
   const actionSheet = useSheetTarget();
   const folderSheet = useSheetTarget();
-  const actionDocument = useDocument(actionSheet.target?.id) ?? actionSheet.target;
   const listRef = useRef(null);
   const { results, query, filters, selectedFolderId } = search;
   const showActions = actionSheet.open;
@@ -42,11 +40,10 @@ export default function DocumentList({ documents, folderNames, search }) {
         document={item}
         isFirst={index === 0}
         isLast={index === results.length - 1}
-        onTogglePin={togglePin}
         onShowActions={showActions}
       />
     ),
-    [results.length, togglePin, showActions],
+    [results.length, showActions],
   );
 
   function addDocument() {
@@ -88,9 +85,9 @@ export default function DocumentList({ documents, folderNames, search }) {
       {(results.length > 0 || search.isNarrowed || listState === 'loading') && (
         <Fab label={t('documents.add')} onPress={addDocument} />
       )}
-      {actionDocument && (
+      {actionSheet.target && (
         <DocumentActionSheet
-          document={actionDocument}
+          document={actionSheet.target}
           isOpen={actionSheet.isOpen}
           onClose={actionSheet.close}
         />
