@@ -16,6 +16,12 @@ export default {
   conflict: 'This was changed on another phone. Check it and try again.',
   'storage-full': 'This phone is out of space. Free some up and try again.',
   'storage-failed': 'Valise couldn’t use this phone’s storage. Please try again.',
+  'storage-corrupt':
+    'What’s saved on this phone is damaged. Sign out and in again to get a fresh copy.',
+  'signed-out': 'You’ve been signed out.',
+  'profile-missing': 'Your account isn’t set up yet. Sign out and sign in again.',
+  'limit-exceeded_documentLinkCount':
+    'A document can have up to {{maximum, number}} active links. Revoke one first.',
   'newer-format': 'This was saved by a newer version of Valise. Update the app to open it.',
   'unsupported-file': 'Unsupported file',
   'limit-exceeded': 'That’s more than Valise can hold.',

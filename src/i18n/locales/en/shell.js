@@ -15,6 +15,6 @@ export default {
     loadFailed: 'Valise couldn’t read what’s saved on this phone',
     unreadable_one: '{{count}} saved item couldn’t be read',
     unreadable_other: '{{count}} saved items couldn’t be read',
-    advice: 'Nothing was erased. Close Valise and open it again.',
+    advice: 'Nothing was erased, and everything else works as usual.',
   },
 };
