@@ -1,4 +1,5 @@
 import { createSettingsStore } from '../store/settingsStore';
+import { createAppLock } from './appLock';
 import { createAccountServices } from './createAccountServices';
 import { createSession } from './session/session';
 import { createSystemPrompts } from './systemPrompts';
@@ -11,6 +12,14 @@ export function createAppServices(dependencies) {
     systemPrompts: createSystemPrompts(),
   };
   const session = createSession(context, (account) => createAccountServices(context, account));
+  const appLock = createAppLock({ ...context, session });
+  appLock.start();
   session.start();
-  return { ...context, session };
+
+  function stop() {
+    appLock.stop();
+    return session.stop();
+  }
+
+  return { ...context, session, appLock, stop };
 }
