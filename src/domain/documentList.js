@@ -1,4 +1,3 @@
-import { getDocumentRecordType } from './documentFile';
 import { getExpiryStatus } from './expiry';
 import { addDays } from './time';
 
@@ -37,7 +36,7 @@ export function sortDocuments(documents, currentDate) {
 
 /** Returns whether `document` belongs to another account. */
 export function isSharedDocument(document) {
-  return getDocumentRecordType(document) === 'sharedDocument';
+  return document.documentId !== undefined;
 }
 
 /** Returns when `document` was pinned, or null. A shared document is pinned per device. */

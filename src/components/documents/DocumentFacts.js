@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { isSharedDocument } from '../../domain/documentList';
 import { resolveFolderId } from '../../domain/folders';
 import { useFolderNames } from '../../hooks/documents/useFolderNames';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFormat } from '../../hooks/useFormat';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Divider from '../common/Divider';
@@ -18,21 +17,10 @@ export default function DocumentFacts({ document }) {
   const { t } = useTranslation();
   const format = useFormat();
   const folderNames = useFolderNames();
-  const { clipboard, haptics } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const copyText = useCopyText();
   const { docNumber, issueDate, expiryDate, notes } = document;
   const typeLabel = t(`documents.types.${document.type}`);
   const folderName = folderNames.get(resolveFolderId(document.folderId, folderNames));
-
-  async function copyNumber() {
-    try {
-      await clipboard.copyText(docNumber);
-      haptics.playSuccess();
-      showToast(t('documents.detail.numberCopied'));
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
 
   return (
     <Card>
@@ -44,7 +32,7 @@ export default function DocumentFacts({ document }) {
               color="accent"
               icon="copy-outline"
               label={t('documents.detail.copyNumber')}
-              onPress={copyNumber}
+              onPress={() => copyText(docNumber, t('documents.detail.numberCopied'))}
             />
           )}
         </FactCell>

@@ -12,7 +12,14 @@ import ExpiryFields from './ExpiryFields';
 import OptionalFields, { OPTIONAL_FIELD_NAMES } from './OptionalFields';
 
 /** The folder follows the type unless `isFolderPreset` is set or the user chooses a folder. */
-export default function DocumentFields({ form, document, folderNames, isFolderPreset, onDraft }) {
+export default function DocumentFields({
+  form,
+  document,
+  folderNames,
+  isFolderPreset,
+  onDraft,
+  onBusyChange,
+}) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { errors } = useFormState({ control, name: OPTIONAL_FIELD_NAMES });
@@ -56,6 +63,7 @@ export default function DocumentFields({ form, document, folderNames, isFolderPr
         onChange={changeFileParts}
         onSuggestTitle={suggestTitle}
         onBeforePick={() => onDraft(getValues())}
+        onBusyChange={onBusyChange}
         currentDocument={document}
         error={fileParts.fieldState.error?.message}
       />

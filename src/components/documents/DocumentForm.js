@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,9 @@ import DocumentFields from './DocumentFields';
 /** Edits `document`, or adds one when it is null. */
 export default function DocumentForm({ document, folderId }) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, fileImporter, errorReporter } = useServices();
+  const scrollRef = useRef(null);
+  const [isImporting, setIsImporting] = useState(false);
   const folderNames = useFolderNames();
   const presetFolderId = folderNames.has(folderId) ? folderId : null;
   const formSession = useDocumentFormSession({ document, folderId: presetFolderId, folderNames });
@@ -31,14 +34,28 @@ export default function DocumentForm({ document, folderId }) {
   });
   const { isDirty, isSubmitting } = form.formState;
   const isResumed = values !== initialValues;
-  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty || isResumed);
+  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty || isResumed, {
+    onDiscard: () =>
+      fileImporter.discardParts(form.getValues('fileParts')).catch(errorReporter.report),
+  });
   const { saveDocument, saveError } = useSaveDocument(formSession, () => {
     allowLeaving();
     router.dismissTo(`/document/${documentId}`);
   });
 
+  // An invalid text field takes focus by itself; the others have to be scrolled into view.
+  function revealErrors(errors) {
+    haptics.playWarning();
+    if (errors.fileParts || errors.expiryDate) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (errors.tags) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={
         <StackHeader isModal title={t(isNew ? 'documents.add' : 'documents.form.editTitle')} />
       }
@@ -48,7 +65,8 @@ export default function DocumentForm({ document, folderId }) {
           <Button
             label={t('documents.form.save')}
             isLoading={isSubmitting}
-            onPress={form.handleSubmit(saveDocument, () => haptics.playWarning())}
+            disabled={isImporting}
+            onPress={() => form.handleSubmit(saveDocument, revealErrors)()}
           />
         </View>
       }
@@ -59,6 +77,7 @@ export default function DocumentForm({ document, folderId }) {
         folderNames={folderNames}
         isFolderPreset={!isNew || isResumed || presetFolderId !== null}
         onDraft={formSession.saveDraft}
+        onBusyChange={setIsImporting}
       />
       {discardPrompt}
     </FormScreen>
@@ -66,5 +85,5 @@ export default function DocumentForm({ document, folderId }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
+  footer: { flex: 1, gap: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useRecordState } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSync } from '../../hooks/useSync';
 import ErrorNotice from '../common/ErrorNotice';
@@ -8,29 +7,10 @@ import Notice from '../common/Notice';
 /** Says why the list may be incomplete. Being offline after a first sync needs no notice. */
 export default function DocumentListNotice() {
   const { t } = useTranslation();
-  const { recordStore, sync } = useServices();
-  const loadError = useRecordState((state) => state.loadError);
-  const unreadableCount = useRecordState((state) => state.unreadableIds.document.size);
+  const { sync } = useServices();
   const isFirstSyncOffline = useSync((state) => !state.hasSyncedOnce && state.status === 'offline');
   const syncError = useSync((state) => (state.error?.code === 'offline' ? null : state.error));
 
-  if (loadError) {
-    return (
-      <ErrorNotice
-        title={t('documents.sync.loadFailedTitle')}
-        error={loadError}
-        onRetry={recordStore.load}
-      />
-    );
-  }
-  if (unreadableCount > 0) {
-    return (
-      <Notice
-        title={t('documents.sync.unreadable', { count: unreadableCount })}
-        message={t('documents.sync.unreadableMessage')}
-      />
-    );
-  }
   if (isFirstSyncOffline) {
     return (
       <Notice

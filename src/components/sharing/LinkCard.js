@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
@@ -12,13 +13,10 @@ const VISIBLE_TOKEN_LENGTH = 8;
 /** An active link, with the ways to pass it on. */
 export default function LinkCard({ document, link }) {
   const { t } = useTranslation();
-  const { sharing, clipboard, systemShare, systemPrompts } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const { sharing, systemShare, systemPrompts } = useServices();
+  const { showErrorToast } = useToast();
+  const copyText = useCopyText();
   const url = sharing.getLinkUrl(link);
-
-  function copyLink() {
-    clipboard.copyText(url).then(() => showToast(t('sharing.links.copied')), showErrorToast);
-  }
 
   function sendLink() {
     systemPrompts.run(() => systemShare.shareText(url)).catch(showErrorToast);
@@ -38,7 +36,7 @@ export default function LinkCard({ document, link }) {
           variant="tinted"
           icon="copy-outline"
           label={t('sharing.links.copy')}
-          onPress={copyLink}
+          onPress={() => copyText(url, t('sharing.links.copied'))}
           style={styles.action}
         />
         <Button

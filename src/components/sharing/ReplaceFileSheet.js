@@ -13,6 +13,7 @@ export default function ReplaceFileSheet({ document, isOpen, onClose }) {
   const { t } = useTranslation();
   const { fileImporter, records, haptics } = useServices();
   const [fileParts, setFileParts] = useState([]);
+  const [isImporting, setIsImporting] = useState(false);
 
   async function queueUpload() {
     const { id, ownerId, documentId } = document;
@@ -38,13 +39,13 @@ export default function ReplaceFileSheet({ document, isOpen, onClose }) {
       footer={
         <Button
           label={t('sharing.replace.confirm')}
-          disabled={fileParts.length === 0}
+          disabled={fileParts.length === 0 || isImporting}
           isLoading={isPending}
           onPress={() => mutate()}
         />
       }
     >
-      <FileField value={fileParts} onChange={setFileParts} />
+      <FileField value={fileParts} onChange={setFileParts} onBusyChange={setIsImporting} />
       <Notice
         tone="info"
         icon="information-circle-outline"

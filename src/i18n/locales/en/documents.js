@@ -57,10 +57,6 @@ export default {
     offlineTitle: 'You’re offline.',
     firstSyncOfflineMessage: 'Documents saved on your other phones will appear once you reconnect.',
     failedTitle: 'Couldn’t sync.',
-    loadFailedTitle: 'Couldn’t open your documents.',
-    unreadable_one: '{{count}} document couldn’t be read on this phone.',
-    unreadable_other: '{{count}} documents couldn’t be read on this phone.',
-    unreadableMessage: 'Nothing has been erased. Close and reopen Valise to try again.',
   },
   filter: {
     title: 'Filter',
@@ -105,8 +101,9 @@ export default {
     reminderDays_one: '{{count}} day',
     reminderDays_other: '{{count}} days',
     reminderPastTitle: 'That time has passed',
-    reminderPastMessage: '({{time}}), so no reminder will be set.',
-    reminderPastAdvice: '({{time}}), so no reminder will be set. Choose {{offset}} to get one.',
+    reminderPastMessage: 'It was due {{time}}, so no reminder will be set.',
+    reminderPastAdvice:
+      'It was due {{time}}, so no reminder will be set. Choose {{offset}} to get one.',
     reminderStyle: 'Reminder style',
     more: 'Folder, tags, number and notes',
     folder: 'Folder',

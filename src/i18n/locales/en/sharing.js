@@ -55,8 +55,9 @@ export default {
     revoked: 'Access revoked',
   },
   links: {
-    warningTitle: 'Anyone with the link can view this document,',
-    warningMessage: 'without an account, until it expires. They see its title, type and file.',
+    warningTitle: 'Anyone with the link can view this document',
+    warningMessage:
+      'They need no account, and see its title, type and file until the link expires.',
     expiry: 'Link expires after',
     days_one: '{{count}} day',
     days_other: '{{count}} days',

@@ -1,0 +1,41 @@
+import { createTestAccount } from '../../../tests/support/createTestAccount';
+import { buildDocumentFields } from '../../../tests/support/recordFields';
+import { createDocumentServices } from '.';
+
+async function createAccountWithPins(fieldList) {
+  const account = await createTestAccount({ features: [createDocumentServices], nowMs: 0 });
+  for (const [index, fields] of fieldList.entries()) {
+    const id = `document-${index}`;
+    const document = await account.records.saveRecord('document', id, buildDocumentFields(fields));
+    account.clock.advance(1);
+    await account.documents.setPinned(document, true);
+  }
+  return account;
+}
+
+const getTitles = ({ shortcuts }) => shortcuts.getItems().map(({ title }) => title);
+
+test('the first four pinned documents become shortcuts', async () => {
+  const account = await createAccountWithPins([...'ABCDE'].map((title) => ({ title })));
+  expect(getTitles(account)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('a shortcut opens the viewer and never contains the document number', async () => {
+  const account = await createAccountWithPins([{ title: 'Visa XS2047', docNumber: 'XS2047' }]);
+  expect(account.shortcuts.getItems()).toEqual([
+    { id: 'document-0', title: 'Visa ••••', href: '/document/viewer?id=document-0' },
+  ]);
+});
+
+test('deleting a document removes its shortcut', async () => {
+  const account = await createAccountWithPins([{ title: 'A' }, { title: 'B' }]);
+  await account.records.deleteRecord('document', 'document-0');
+  expect(getTitles(account)).toEqual(['B']);
+});
+
+test('an edit that changes no shortcut makes no native call', async () => {
+  const account = await createAccountWithPins([{ title: 'A' }]);
+  const callCount = account.shortcuts.callCounts.setItems;
+  await account.records.saveRecord('document', 'document-0', { notes: 'Renew in May' });
+  expect(account.shortcuts.callCounts.setItems).toBe(callCount);
+});
