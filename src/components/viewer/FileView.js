@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { getDisplayedFile } from '../../domain/documentFile';
+import { useFileState } from '../../hooks/files/useFileState';
+import { usePreviewUri } from '../../hooks/files/usePreviewUri';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { usePreviewGate } from '../../hooks/viewer/usePreviewGate';
+import { useRetryOnRecovery } from '../../hooks/viewer/useRetryOnRecovery';
+import { useViewerPage } from '../../hooks/viewer/useViewerPage';
+import { getStageMessage } from './getStageMessage';
+import OpeningIndicator from './OpeningIndicator';
+import PageControl from './PageControl';
+import PasswordForm from './PasswordForm';
+import PreviewImage from './PreviewImage';
+import StageMessage from './StageMessage';
+import SwipeArea from './SwipeArea';
+
+/**
+ * Displays one file: the native preview at once, then the web view's page. The web view starts
+ * only after the preview has painted, and stays covered until it has rendered.
+ */
+export default function FileView({ document, onSwipe }) {
+  const { WebView } = useServices();
+  const { colors } = useTheme();
+  const file = getDisplayedFile(document);
+  const previewUri = usePreviewUri(document);
+  const previewGate = usePreviewGate(Boolean(file?.previewKey));
+  const fileState = useFileState(document);
+  const page = useViewerPage(document, { onSwipe });
+  useRetryOnRecovery(page, fileState);
+
+  const message = getStageMessage(page, fileState);
+  const isPreviewVisible = previewUri !== null && !page.hasRendered;
+
+  function renderCover() {
+    if (page.status === 'locked') {
+      return <PasswordForm isIncorrect={page.isPasswordIncorrect} onSubmit={page.submitPassword} />;
+    }
+    return (
+      <>
+        {isPreviewVisible && (
+          <PreviewImage uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
+        )}
+        {message && <StageMessage {...message} isCompact={isPreviewVisible} />}
+        {!message && !isPreviewVisible && previewGate.isOpen && <OpeningIndicator />}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.stage}>
+        {previewGate.isOpen && page.isWebViewUsable && (
+          <View style={styles.stage} aria-hidden={page.status !== 'rendered'}>
+            <WebView key={page.attemptCount} {...page.webViewProps} />
+          </View>
+        )}
+        {page.status !== 'rendered' && (
+          <SwipeArea
+            onSwipe={onSwipe}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.viewerBackground }]}
+          >
+            {renderCover()}
+          </SwipeArea>
+        )}
+      </View>
+      <PageControl
+        pageNumber={page.pageNumber}
+        pageCount={page.pageCount ?? file?.pageCount}
+        isEnabled={page.pageCount !== null}
+        onTurn={page.turnPage}
+        onRotate={page.rotatePage}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+});
