@@ -137,6 +137,18 @@ export function getAgendaSections(agenda, segment) {
   return sections.filter(({ entries }) => entries.length > 0);
 }
 
+/** Returns the entry of `item`. A series that also has one in `done` gets its open entry. */
+export function getAgendaEntry(item, now) {
+  const { today, upcoming, events, pastEvents, done } = buildAgenda([item], now);
+  return [...today, ...upcoming, ...events, ...pastEvents, ...done][0];
+}
+
+/** Returns the first segment that lists `item`. */
+export function getAgendaSegment(item, now) {
+  const agenda = buildAgenda([item], now);
+  return AGENDA_SEGMENTS.find((segment) => getAgendaSections(agenda, segment).length > 0);
+}
+
 /** Returns the ids of the items that the Tasks tab shows first, so that they can load first. */
 export function selectFirstAgendaIds(items, now) {
   const { nextUp, today } = buildAgenda(items, now);

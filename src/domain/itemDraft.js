@@ -55,6 +55,11 @@ export function createItemDraft({ kind, reminderStyle }, now) {
   return kind === 'event' ? { ...task, ...getKindChanges(task, 'event', now) } : task;
 }
 
+/** Returns the draft of stored `fields`, without offsets that a merge left on an undated task. */
+export function createEditDraft(fields) {
+  return fields.start === null ? { ...fields, reminderOffsetsMin: [] } : fields;
+}
+
 /** Returns the wall clock that a draft gets when it needs a time of day and has none. */
 export function getDefaultStart(draft, now) {
   const nextHour = getNextFullHour(now);
@@ -133,7 +138,7 @@ export function replaceDate(value, date) {
 }
 
 /** Returns the fields of `draft` whose values follow from how it differs from `original`. */
-export function getCompletionAdjustments(original, draft, currentDate) {
+function getCompletionAdjustments(original, draft, currentDate) {
   if (draft.kind === 'event') {
     return { state: 'open', lastCompletedOccurrence: null };
   }

@@ -8,9 +8,13 @@ export const UNLOCK_WAIT_MS = 60_000;
 /** The content fields, other than `body`, of a note with no lock. */
 export const NO_LOCK_FIELDS = { locked: false, lockType: 'none', salt: null, kdf: null };
 
+const passwordSchema = z.string().normalize('NFC').min(1, 'validation.passwordRequired');
+
+export const unlockFormSchema = z.object({ password: passwordSchema });
+
 export const lockFormSchema = z
   .object({
-    password: z.string().normalize('NFC').min(1, 'validation.passwordRequired'),
+    password: passwordSchema,
     confirmation: z.string().normalize('NFC'),
     usesBiometrics: z.boolean(),
   })

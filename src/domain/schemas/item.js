@@ -66,9 +66,6 @@ function findScheduleIssue(item) {
   if (item.end !== null && isEndBeforeStart(item)) {
     return ['end', 'validation.endBeforeStart'];
   }
-  if (item.start === null && item.reminderOffsetsMin.length > 0) {
-    return ['reminderOffsetsMin', 'validation.reminderNeedsDate'];
-  }
   return null;
 }
 
@@ -105,3 +102,12 @@ export const itemSchema = z
     lastCompletedOccurrence: occurrenceSchema.nullable(),
   })
   .superRefine(checkSchedule);
+
+/**
+ * Adds the rule that reminders need a start. Stored items may break it: the two fields merge
+ * separately, so one device can clear the date while another adds an offset.
+ */
+export const itemFormSchema = itemSchema.refine(
+  (item) => item.start !== null || item.reminderOffsetsMin.length === 0,
+  { path: ['reminderOffsetsMin'], error: 'validation.reminderNeedsDate' },
+);

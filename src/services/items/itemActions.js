@@ -1,6 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
 import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/errors';
 import { getDraftChanges } from '../../domain/itemDraft';
 import {
@@ -13,6 +14,7 @@ import { getLocalDate } from '../../domain/time';
 export function createItemActions({ clock, recordStore, records }) {
   // Each change is computed from the result of the previous one, so a double tap applies once.
   const runExclusive = pLimit(1);
+  const lastCreation = createStore(() => ({}));
 
   /** Saves `getChanges(task)`. Resolves with a function that reverts it, or null if it is empty. */
   function updateTask(id, getChanges) {
@@ -32,11 +34,18 @@ export function createItemActions({ clock, recordStore, records }) {
 
   return {
     /** Saves a form's `draft`. `original` holds the fields that the form opened with, if any. */
-    saveDraft(id, draft, original) {
+    async saveDraft(id, draft, original) {
       const currentDate = getLocalDate(clock.getNowMs(), clock.getTimeZone());
       const changes = original ? getDraftChanges(original, draft, currentDate) : draft;
-      return records.saveRecord('item', id, changes);
+      const item = await records.saveRecord('item', id, changes);
+      if (!original) {
+        lastCreation.setState({ item });
+      }
+      return item;
     },
+
+    /** Calls `listener({ item })` when the user has created an item on this device. */
+    subscribeToCreation: lastCreation.subscribe,
 
     /** Checks off `occurrence` and any missed ones. Resolves with an undo function, or null. */
     completeTask(id, occurrence) {

@@ -14,7 +14,7 @@ import {
   getTitleError,
   mergeMetadata,
   pickMetadata,
-} from './noteDraft';
+} from '../../domain/noteDraft';
 
 export const AUTOSAVE_DELAY_MS = 600;
 export const AUTOSAVE_MAX_DELAY_MS = 5000;
@@ -31,6 +31,7 @@ export function createNoteEditor(
     noteId,
     metadata: EMPTY_METADATA,
     text: '',
+    isEncrypted: false,
     isConcealed: false,
     isDirty: false,
     saveError: null,
@@ -42,14 +43,15 @@ export function createNoteEditor(
   /** The lock that the draft's text is saved under; null for plaintext and while concealed. */
   let lock = null;
   let isWriting = false;
+  let isDiscarded = false;
 
   const getNote = () => recordStore.getRecord('note', store.getState().noteId);
   const hasUnsavedText = () => store.getState().text !== base.text;
 
   function updateState(changes) {
-    const { text, metadata } = { ...store.getState(), ...changes };
+    const { text, metadata, isConcealed } = { ...store.getState(), ...changes };
     const isDirty = text !== base.text || !isEmpty(getChangedMetadata(metadata, savedMetadata));
-    store.setState({ ...changes, isDirty });
+    store.setState({ ...changes, isDirty, isEncrypted: lock !== null || isConcealed });
   }
 
   function showContent(note, key) {
@@ -77,16 +79,23 @@ export function createNoteEditor(
     }
   }
 
-  async function saveAsNewNote(text, targetLock, metadata) {
+  async function saveAsNewNote(text, targetLock, metadata, options) {
     const fields = { ...EMPTY_METADATA, ...metadata, ...cipher.createContent(text, targetLock) };
-    const note = await records.saveRecord('note', crypto.createId(), fields);
+    const note = await records.saveRecord('note', crypto.createId(), fields, options);
     base = { text, body: note.body, revision: note.revision };
     savedMetadata = pickMetadata(note);
-    store.setState({ noteId: note.id });
+    const { conflictOf } = note;
+    store.setState((state) => ({ noteId: note.id, metadata: { ...state.metadata, conflictOf } }));
   }
 
-  async function saveChanges(id, text, targetLock, metadata) {
+  async function saveChanges({ id, body, locked }, text, targetLock, metadata) {
     const hasNewContent = text !== base.text || targetLock !== lock;
+    if (hasNewContent && body !== base.body) {
+      // Another version arrived while this text was unsaved, so the conflict is already known.
+      const isHeld = locked && targetLock === null;
+      await saveAsNewNote(text, targetLock, { ...metadata, conflictOf: id }, { isHeld });
+      return;
+    }
     const content = hasNewContent ? cipher.createContent(text, targetLock) : {};
     const metadataChanges = getChangedMetadata({ ...savedMetadata, ...metadata }, savedMetadata);
     const changes = { ...metadataChanges, ...content };
@@ -113,7 +122,7 @@ export function createNoteEditor(
     isWriting = true;
     try {
       if (getNote()) {
-        await saveChanges(draft.noteId, text, targetLock, metadata).catch((error) => {
+        await saveChanges(getNote(), text, targetLock, metadata).catch((error) => {
           if (error.code !== 'not-found') {
             throw error;
           }
@@ -144,7 +153,7 @@ export function createNoteEditor(
     scheduleSave.cancel();
     return runExclusive(async () => {
       try {
-        if (store.getState().isDirty) {
+        if (store.getState().isDirty && !isDiscarded) {
           await writeDraft(lock);
         }
         store.setState({ saveError: null });
@@ -180,6 +189,9 @@ export function createNoteEditor(
         throw new AppError('note-locked', 'The note was locked on another device');
       }
       await writeDraft(nextLock);
+      if (nextLock === null) {
+        updateState({ isConcealed: false });
+      }
       if (previousLock !== null) {
         await noteLocks.releaseLock(previousLock);
       }
@@ -192,12 +204,17 @@ export function createNoteEditor(
     store,
     flush,
     followRecord,
-    cancelAutosave: scheduleSave.cancel,
     setText: (text) => edit({ text }),
     setMetadata: (changes) => edit({ metadata: { ...store.getState().metadata, ...changes } }),
     /** Sets or changes the lock. `options` is `{ password, usesBiometrics }`. */
     setLock: (options) => replaceLock(() => noteLocks.createLock(options)),
     removeLock: () => replaceLock(() => null),
+
+    /** Stops saving, so that closing neither stores the draft nor revives a deleted note. */
+    discard() {
+      isDiscarded = true;
+      scheduleSave.cancel();
+    },
 
     /** Shows the text of a concealed note. Text that could not be saved is kept. */
     reveal(key) {

@@ -1,9 +1,13 @@
+import { AppError } from '../../domain/errors';
 import { createNoteEditor } from './noteEditor';
 
 /** Creates note editors and connects the open ones to the store, sync and the app's state. */
 export function createNoteEditors(context) {
   const { appState, recordStore, records, systemPrompts } = context;
   const openEditors = new Set();
+  /** Closed editors whose draft storage refused. They stay connected, and resume when reopened. */
+  const unsavedEditors = new Set();
+  const listEditors = () => [...openEditors, ...unsavedEditors];
   let subscriptions = [];
   /** A key on its way from the list's unlock prompt to the editor that opens next. */
   let handedKey = null;
@@ -13,15 +17,15 @@ export function createNoteEditors(context) {
   function handleAppStateChange(state) {
     if (isInBackground()) {
       handedKey = null;
-      openEditors.forEach((editor) => editor.suspend());
+      listEditors().forEach((editor) => editor.suspend());
     } else if (state !== 'active') {
-      openEditors.forEach((editor) => editor.flush());
+      listEditors().forEach((editor) => editor.flush());
     }
   }
 
   function handleStoreChange(state, previousState) {
     if (state.records.note !== previousState.records.note) {
-      openEditors.forEach((editor) => editor.followRecord());
+      listEditors().forEach((editor) => editor.followRecord());
     }
   }
 
@@ -34,13 +38,20 @@ export function createNoteEditors(context) {
 
   return {
     reveal,
-    create: (noteId) => createNoteEditor(context, noteId),
+
+    /** Returns an editor for `noteId` (null for a new note), with its unsaved draft if one exists. */
+    getEditor(noteId) {
+      const isResumable = ({ store }) =>
+        store.getState().isDirty && store.getState().noteId === noteId;
+      return [...unsavedEditors].find(isResumable) ?? createNoteEditor(context, noteId);
+    },
 
     handKey(noteId, key) {
       handedKey = isInBackground() ? null : { noteId, key };
     },
 
     open(editor) {
+      unsavedEditors.delete(editor);
       openEditors.add(editor);
       editor.followRecord();
       if (handedKey?.noteId === editor.store.getState().noteId) {
@@ -49,13 +60,18 @@ export function createNoteEditors(context) {
       handedKey = null;
     },
 
-    /** Saves and locks the editor's note. Resolves with whether the draft was stored. */
+    /** Saves and locks the editor's note. Throws `note-unsaved` when storage refuses the draft. */
     async close(editor) {
       // After `stop`, the account's store no longer accepts writes.
       if (!openEditors.delete(editor)) {
-        return true;
+        return;
       }
-      return editor.suspend();
+      unsavedEditors.add(editor);
+      if (!(await editor.suspend())) {
+        const cause = editor.store.getState().saveError;
+        throw new AppError('note-unsaved', 'The draft of a closed note is not stored', { cause });
+      }
+      unsavedEditors.delete(editor);
     },
 
     start() {
@@ -63,15 +79,16 @@ export function createNoteEditors(context) {
         appState.subscribe(handleAppStateChange),
         recordStore.state.subscribe(handleStoreChange),
         records.subscribeToConflicts((conflict) =>
-          openEditors.forEach((editor) => editor.continueInCopy(conflict)),
+          listEditors().forEach((editor) => editor.continueInCopy(conflict)),
         ),
       ];
     },
 
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      openEditors.forEach((editor) => editor.cancelAutosave());
+      listEditors().forEach((editor) => editor.discard());
       openEditors.clear();
+      unsavedEditors.clear();
       handedKey = null;
     },
   };

@@ -44,7 +44,7 @@ export function createNoteLocks(context, cipher) {
     const update = isCorrect ? throttle.clearFailures : throttle.recordFailure;
     await update(note.salt).catch(errorReporter.report);
     if (!isCorrect) {
-      return { status: 'wrongPassword' };
+      return { status: 'wrongPassword', ...(await throttle.getStatus(note.salt)) };
     }
     await restoreBiometricKey(note.salt, key);
     return { status: 'unlocked', key };
@@ -63,7 +63,10 @@ export function createNoteLocks(context, cipher) {
       return lock;
     },
 
-    /** Resolves with `{ status: 'unlocked', key }`, or status 'wrongPassword' or 'waiting'. */
+    /**
+     * Resolves with `{ status: 'unlocked', key }`, `{ status: 'waiting' }`, or
+     * `{ status: 'wrongPassword', remainingWaitMs, remainingAttemptCount }`.
+     */
     unlockWithPassword: (note, password) => runExclusive(() => checkPassword(note, password)),
 
     /**

@@ -26,7 +26,8 @@ export default {
     unsaved: 'Not saved',
     newNote: 'Saves as you type',
     saveFailed: 'Your last changes aren’t saved',
-    more: 'More actions',
+    unlock: 'Unlock note',
+    tagsTitle: 'Tag this note',
     addTags: 'Add tags',
     editTags: 'Edit tags: {{tags}}',
     delete: 'Delete note',
@@ -43,7 +44,9 @@ export default {
       'The original was locked on another phone. This unlocked copy won’t sync until you lock it. You can also delete it.',
   },
   lock: {
+    add: 'Lock this note',
     title: 'Lock note',
+    changeTitle: 'Choose a new password',
     options: 'Lock options',
     change: 'Change password',
     remove: 'Remove lock',
@@ -86,6 +89,7 @@ export default {
   errors: {
     'biometrics-unavailable':
       'Face or fingerprint wasn’t confirmed. Try again, or turn it off to use only the password.',
+    'note-unsaved': 'Your last changes aren’t saved yet. Open the note again to retry.',
     'note-locked': 'Unlock this note first.',
   },
   validation: {

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
-import { noteSchema, noteTextSchema } from '../../domain/schemas/note';
+import { noteSchema, noteTextSchema } from './schemas/note';
 
 /** The fields that an editor shows besides the text. They stay readable on a locked note. */
 export const EMPTY_METADATA = { title: '', tags: [], pinnedAt: null, conflictOf: null };

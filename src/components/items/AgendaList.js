@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getAgendaSections } from '../../domain/agenda';
+import { useItemActions } from '../../hooks/items/useItemActions';
+import { useFormat } from '../../hooks/useFormat';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { spacing } from '../../theme';
+import SectionHeader from '../common/SectionHeader';
+import ItemRow from './ItemRow';
+
+function flattenSections(sections) {
+  return sections.flatMap(({ heading, date, entries }, sectionIndex) => {
+    const rows = entries.map((entry, index) => ({
+      key: entry.item.id,
+      type: entry.item.kind,
+      entry,
+      isFirst: index === 0,
+      isLast: index === entries.length - 1,
+    }));
+    const headingRow = { key: date ?? heading, type: 'heading', heading, date, sectionIndex };
+    return heading === null ? rows : [headingRow, ...rows];
+  });
+}
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+export default function AgendaList({ agenda, segment, header, placeholder }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const actions = useItemActions();
+  const refreshProps = useSyncRefresh();
+  const rows = useMemo(
+    () => flattenSections(getAgendaSections(agenda, segment)),
+    [agenda, segment],
+  );
+
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.type === 'heading') {
+        const title = row.date
+          ? format.formatRelativeDate(row.date, { hasWeekday: true })
+          : t(`tasks.headings.${row.heading}`);
+        return (
+          <View style={[styles.heading, row.sectionIndex > 0 && styles.laterHeading]}>
+            <SectionHeader title={title} />
+          </View>
+        );
+      }
+      const { item, occurrence, status } = row.entry;
+      return (
+        <ItemRow
+          item={item}
+          occurrence={occurrence}
+          status={status}
+          isFirst={row.isFirst}
+          isLast={row.isLast}
+          actions={actions}
+        />
+      );
+    },
+    [actions, format, t],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...refreshProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.listBottomPadding },
+  heading: {
+    paddingHorizontal: spacing.screenGutter,
+    paddingBottom: spacing.sm,
+  },
+  laterHeading: { paddingTop: spacing.md },
+  placeholder: { paddingHorizontal: spacing.screenGutter },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Divider from '../common/Divider';
+
+const MIN_TWO_COLUMN_WIDTH = 290;
+
+/** Two equal columns with a divider, or two rows when large text leaves no room for columns. */
+export default function ColumnPair({ left, right }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+
+  return (
+    <View style={hasColumns && styles.pair}>
+      <View style={hasColumns && styles.column}>{left}</View>
+      <Divider isVertical={hasColumns} />
+      <View style={hasColumns && styles.column}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../common/EmptyState';
+
+export default function EmptyAgenda({ segment, tag, hasItems, onClearTag, onAdd }) {
+  const { t } = useTranslation();
+
+  if (tag !== null) {
+    return (
+      <EmptyState
+        icon="pricetag-outline"
+        title={t('tasks.empty.tagTitle', { tag })}
+        message={t('tasks.empty.tag')}
+        actionLabel={t('tasks.empty.clearTag')}
+        onAction={onClearTag}
+      />
+    );
+  }
+  if (segment === 'done' && hasItems) {
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('tasks.empty.doneTitle')}
+        message={t('tasks.empty.done')}
+      />
+    );
+  }
+  const action = { actionLabel: t('tasks.add'), actionIcon: 'add', onAction: onAdd };
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('tasks.empty.title')}
+      message={t(`tasks.empty.${hasItems ? segment : 'all'}`)}
+      {...(!hasItems && action)}
+    />
+  );
+}

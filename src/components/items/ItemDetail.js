@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { getAgendaEntry } from '../../domain/agenda';
+import { useCurrentTime } from '../../hooks/items/useCurrentTime';
+import { useItemActions } from '../../hooks/items/useItemActions';
+import { useFormat } from '../../hooks/useFormat';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRecord } from '../../hooks/useRecords';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import ScrollScreen from '../common/ScrollScreen';
+import SectionHeader from '../common/SectionHeader';
+import StackHeader from '../common/StackHeader';
+import SyncErrorNotice from '../common/SyncErrorNotice';
+import Text from '../common/Text';
+import EventTimesCard from './EventTimesCard';
+import ItemRemindersCard from './ItemRemindersCard';
+import ItemSummary from './ItemSummary';
+import LinkedDocumentCard from './LinkedDocumentCard';
+import { openDocumentViewer } from './openDocumentViewer';
+
+export default function ItemDetail({ item }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const { setTaskDone, deleteItem } = useItemActions();
+  const document = useRecord('document', item.linkedDocumentId);
+  const { occurrence, status } = getAgendaEntry(item, useCurrentTime());
+  const isTask = item.kind === 'task';
+  const isDone = status === 'done';
+  const openForm = () => router.push({ pathname: '/item/form', params: { id: item.id } });
+
+  function deleteAndLeave() {
+    goBack();
+    deleteItem(item);
+  }
+
+  const header = (
+    <StackHeader title={t(`tasks.kinds.${item.kind}`)}>
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('common.delete')}
+        onPress={deleteAndLeave}
+      />
+    </StackHeader>
+  );
+  const footer = (
+    <>
+      <Button
+        variant={isTask || document ? 'secondary' : 'primary'}
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={openForm}
+      />
+      {isTask && (
+        <Button
+          icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
+          label={t(isDone ? 'tasks.detail.reopen' : 'tasks.detail.complete')}
+          onPress={() => setTaskDone(item, occurrence, !isDone)}
+        />
+      )}
+      {!isTask && document && (
+        <Button
+          label={t('tasks.detail.openDocument')}
+          onPress={() => openDocumentViewer(document)}
+        />
+      )}
+    </>
+  );
+  const lastDoneText = item.lastCompletedOccurrence && (
+    <Text variant="bodySmall" color="textSecondary" align="center">
+      {t('tasks.detail.lastDone', {
+        date: format.formatRelativeDate(item.lastCompletedOccurrence),
+      })}
+    </Text>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <SyncErrorNotice record={item} />
+      <ItemSummary item={item} occurrence={occurrence} status={status} document={document} />
+      {!isTask && <EventTimesCard event={item} occurrence={occurrence} />}
+      {document && (
+        <LinkedDocumentCard
+          hasChevron
+          document={document}
+          item={item}
+          occurrence={status === 'open' || status === 'overdue' ? occurrence : null}
+          aria-label={t('tasks.openDocument', { title: document.title })}
+          onPress={() => openDocumentViewer(document)}
+        />
+      )}
+      {item.description !== '' && (
+        <>
+          <SectionHeader title={t('tasks.form.description')} />
+          <Card isPadded>
+            <Text selectable>{item.description}</Text>
+          </Card>
+        </>
+      )}
+      <SectionHeader title={t('tasks.detail.reminders')} />
+      <ItemRemindersCard item={item} occurrence={occurrence} onEdit={openForm} />
+      {lastDoneText}
+    </ScrollScreen>
+  );
+}

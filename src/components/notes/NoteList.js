@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { spacing } from '../../theme';
+import SectionHeader from '../common/SectionHeader';
+import NoteRow from './NoteRow';
+import PinnedNoteCard from './PinnedNoteCard';
+
+const MIN_CARD_COLUMN_WIDTH = 145;
+
+function addHeading(heading, rows) {
+  return rows.length === 0 ? [] : [{ key: heading, type: 'heading', heading }, ...rows];
+}
+
+function createRows(notes, isSearching, columnCount) {
+  const [pinnedNotes, otherNotes] = partition(notes, (note) => note.pinnedAt && !isSearching);
+  const cardRows = chunk(pinnedNotes, columnCount).map((cardNotes) => ({
+    key: cardNotes[0].id,
+    type: 'cards',
+    notes: cardNotes,
+  }));
+  const noteRows = otherNotes.map((note, index) => ({
+    key: note.id,
+    type: 'note',
+    note,
+    isFirst: index === 0,
+    isLast: index === otherNotes.length - 1,
+  }));
+  return [
+    ...addHeading('pinned', cardRows),
+    ...addHeading(isSearching ? 'results' : 'all', noteRows),
+  ];
+}
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+export default function NoteList({ notes, isSearching, actions, placeholder }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const refreshProps = useSyncRefresh();
+  const columnCount = width / fontScale >= 2 * MIN_CARD_COLUMN_WIDTH ? 2 : 1;
+  const rows = useMemo(
+    () => createRows(notes, isSearching, columnCount),
+    [notes, isSearching, columnCount],
+  );
+
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.type === 'heading') {
+        return <SectionHeader title={t(`notes.headings.${row.heading}`)} style={styles.heading} />;
+      }
+      if (row.type === 'cards') {
+        return (
+          <View style={styles.cards}>
+            {row.notes.map((note) => (
+              <PinnedNoteCard key={note.id} note={note} actions={actions} />
+            ))}
+            {row.notes.length < columnCount && <View style={styles.emptyColumn} />}
+          </View>
+        );
+      }
+      return (
+        <NoteRow note={row.note} isFirst={row.isFirst} isLast={row.isLast} actions={actions} />
+      );
+    },
+    [actions, columnCount, t],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...refreshProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.listBottomPadding },
+  heading: {
+    paddingHorizontal: spacing.screenGutter + spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  cards: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenGutter,
+    paddingBottom: spacing.sm,
+  },
+  emptyColumn: { flex: 1 },
+  placeholder: { paddingHorizontal: spacing.screenGutter, paddingTop: spacing.sm },
+});
