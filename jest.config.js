@@ -1,7 +1,7 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@noble', 'p-limit', 'yocto-queue'];
+const ES_MODULE_PACKAGES = ['@noble', 'image-dimensions', 'p-limit', 'yocto-queue'];
 const PHONE_PACKAGES = [
   '@?expo',
   '@?react-native',
@@ -87,7 +87,10 @@ module.exports = {
         '^firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
       },
     }),
-    createNodeProject('browser', ['tests/browser']),
+    createNodeProject('browser', ['tests/browser'], {
+      globalSetup: '<rootDir>/tests/support/jest/setUpBrowser.js',
+      globalTeardown: '<rootDir>/tests/support/jest/tearDownBrowser.js',
+    }),
     createNodeProject('simulation', ['tests/simulation']),
   ],
 };

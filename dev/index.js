@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+import { router } from 'expo-router';
+import { registerApp } from '../src/registerApp';
+import { createChooserIdentityProvider } from './accounts/chooserIdentityProvider';
+import { createDependencies } from './createDependencies';
+
+const dependencies = createDependencies({
+  identityProvider: createChooserIdentityProvider(),
+  errorReporter: { report: (error) => console.warn('Reported error:', error) },
+});
+const appServices = registerApp(dependencies);
+
+// For the debugger console and the browser tests.
+globalThis.valise = {
+  dependencies,
+  router,
+  getServices: () => ({ ...appServices, ...appServices.session.store.getState().account }),
+};

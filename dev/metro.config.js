@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { proxyEmulators } = require('./emulatorProxy');
+
+const config = getDefaultConfig(__dirname);
+const rootDirectory = path.dirname(__dirname);
+
+config.watchFolders = [rootDirectory];
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /[\\/](\.cache|\.git|functions[\\/]lib)[\\/]/,
+];
+config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
+  proxyEmulators(request, response, () => metroMiddleware(request, response, next));
+
+module.exports = config;

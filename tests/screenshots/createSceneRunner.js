@@ -1,0 +1,91 @@
+import mapValues from 'lodash/mapValues';
+import once from 'lodash/once';
+import { SAMPLE_NOTE_PASSWORD, TEST_ACCOUNTS } from '../../dev/accounts/testAccounts';
+import { seedSampleData } from '../../dev/sampleData';
+import { HOME_TIME_ZONE } from '../../dev/sampleData/items';
+import { toEpochMs } from '../../src/domain/time';
+import { createAccountIdentity } from '../support/accounts';
+import { openApp } from '../support/browser/openApp';
+import { createSettleWaiter } from './waitUntilSettled';
+
+const SCENE_TIME = '14:10';
+const READ_CALL_PATTERN = /\/functions\/(list|get|download|createProfile|registerPushToken|s\/)/;
+const FIRST_SYNC_SETTLING = { quietPeriodMs: 1000, timeoutMs: 30_000 };
+
+const isWriteCall = (url) => url.includes('/functions/') && !READ_CALL_PATTERN.test(url);
+
+/** Returns `openScene(scene)`, which resolves with an app in the state that `scene` describes. */
+export function createSceneRunner(browser, contextOptions) {
+  const getSharedSample = once(() => seedSampleData());
+
+  async function openDevice({ sample, isReadOnly = false, ...options }) {
+    let waitUntilSettled;
+    const app = await openApp(browser, {
+      ...contextOptions,
+      ...options,
+      nowMs: toEpochMs(`${sample.today}T${SCENE_TIME}`, HOME_TIME_ZONE),
+      async beforeLoad({ page }) {
+        const isHeld = (url) => isReadOnly && isWriteCall(url);
+        waitUntilSettled = createSettleWaiter(page, (request) => isHeld(request.url()));
+        // A write is never answered, so it stays on this device and no other scene sees it.
+        await page.route(
+          (url) => isHeld(url.href),
+          () => {},
+        );
+      },
+    });
+    return { ...app, waitUntilSettled, sample: { ...sample, notePassword: SAMPLE_NOTE_PASSWORD } };
+  }
+
+  async function openSyncedDevice(options) {
+    const app = await openDevice(options);
+    await app.waitUntilSettled(FIRST_SYNC_SETTLING);
+    return app;
+  }
+
+  const getSampleStorageState = once(async () => {
+    const app = await openSyncedDevice({
+      sample: await getSharedSample(),
+      account: TEST_ACCOUNTS.alex,
+    });
+    const storageState = await app.context.storageState({ indexedDB: true });
+    await app.close();
+    return storageState;
+  });
+
+  const deviceOpeners = {
+    signedOut: async () => openDevice({ sample: await getSharedSample() }),
+    empty: async () =>
+      openDevice({
+        sample: await getSharedSample(),
+        account: createAccountIdentity(TEST_ACCOUNTS.alex),
+      }),
+    sample: async () =>
+      openDevice({
+        sample: await getSharedSample(),
+        storageState: await getSampleStorageState(),
+        isReadOnly: true,
+      }),
+    async ownSample() {
+      const accounts = mapValues(TEST_ACCOUNTS, (account) => createAccountIdentity(account));
+      return openSyncedDevice({ sample: await seedSampleData(accounts), account: accounts.alex });
+    },
+  };
+
+  return async function openScene({ account = 'sample', path = '/', prepare }) {
+    const app = await deviceOpeners[account]();
+    try {
+      await app.evaluate(({ recordStore }) => recordStore?.waitUntilLoaded());
+      if (path !== '/') {
+        await app.navigate(path);
+      }
+      await prepare?.(app);
+      await app.waitUntilSettled();
+      return app;
+    } catch (error) {
+      await app.page.screenshot({ path: '.cache/failed-scene.png' });
+      await app.close();
+      throw new Error([error.message, ...app.errors].join('\n'), { cause: error });
+    }
+  };
+}

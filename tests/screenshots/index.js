@@ -1,0 +1,83 @@
+// Usage: npm run screenshots -- [pattern] [--sheet] [--light]
+// `pattern` is a regular expression for scene or area names, `--sheet` adds contact sheets and
+// `--light` omits the dark theme. With VALISE_WEB_URL and the emulator variables set, the servers
+// at those addresses are used.
+import { parseArgs } from 'node:util';
+import pLimit from 'p-limit';
+import { buildAll } from '../../scripts/build';
+import { launchBrowser } from '../../scripts/chromium';
+import { startTemporaryEmulators } from '../../scripts/emulators';
+import { PHONE_SCREEN, SMALL_PHONE_SCREEN } from '../support/browser/openApp';
+import { startWebServer } from '../support/browser/webServer';
+import { writeContactSheets } from './contactSheet';
+import { createSceneRunner } from './createSceneRunner';
+import { loadScenes } from './loadScenes';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SCALE = 2;
+const CONCURRENT_SCENE_COUNT = 2;
+
+async function startServers() {
+  if (process.env.VALISE_WEB_URL) {
+    return [];
+  }
+  await buildAll();
+  return [await startTemporaryEmulators(), await startWebServer()];
+}
+
+async function captureScene(openScene, scene, colorSchemes) {
+  const app = await openScene(scene);
+  const screens = {
+    '': PHONE_SCREEN,
+    ...(scene.hasSmallVariant && { '-small': SMALL_PHONE_SCREEN }),
+  };
+  const paths = [];
+  for (const [suffix, screen] of Object.entries(screens)) {
+    await app.setScreen(screen);
+    for (const colorScheme of colorSchemes) {
+      await app.page.emulateMedia({ colorScheme });
+      await app.waitUntilSettled({ quietPeriodMs: 200, timeoutMs: 1500 });
+      const path = `${OUTPUT_DIRECTORY}/${scene.name}${suffix}-${colorScheme}.png`;
+      await app.page.screenshot({ path });
+      paths.push(path);
+    }
+  }
+  console.log([scene.name, ...app.errors].join('\n  '));
+  await app.close();
+  return paths;
+}
+
+export async function main(args) {
+  const { values, positionals } = parseArgs({
+    args,
+    options: { sheet: { type: 'boolean' }, light: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const [pattern = '.'] = positionals;
+  const scenes = loadScenes(new RegExp(pattern));
+  if (scenes.length === 0) {
+    throw new Error(`No scene matches "${pattern}"`);
+  }
+  const servers = await startServers();
+  const browser = await launchBrowser();
+  const openScene = createSceneRunner(browser, { deviceScaleFactor: SCALE });
+  const colorSchemes = values.light ? ['light'] : ['light', 'dark'];
+
+  const runLimited = pLimit(CONCURRENT_SCENE_COUNT);
+  const pathsByScene = await Promise.all(
+    scenes.map((scene) =>
+      runLimited(captureScene, openScene, scene, colorSchemes).catch((error) => {
+        console.error(`${scene.name} failed: ${error.message}`);
+        process.exitCode = 1;
+        return [];
+      }),
+    ),
+  );
+  if (values.sheet) {
+    const sheetName = pattern.match(/[\w-]+/)?.[0] ?? 'all';
+    const pathPrefix = `${OUTPUT_DIRECTORY}/sheet-${sheetName}`;
+    console.log((await writeContactSheets(pathsByScene.flat(), pathPrefix, SCALE)).join('\n'));
+  }
+  await browser.close();
+  await Promise.all(servers.map((server) => server.stop()));
+}

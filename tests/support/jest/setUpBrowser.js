@@ -1,0 +1,5 @@
+import { startWebServer } from '../browser/webServer';
+
+export default async function setUpBrowser() {
+  globalThis.webServer = await startWebServer();
+}

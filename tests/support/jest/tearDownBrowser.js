@@ -1,0 +1,3 @@
+export default function tearDownBrowser() {
+  globalThis.webServer.stop();
+}
