@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { addDays, getLocalDate, toWallClock } from '../domain/time';
+import { addDays, getDatePart, getLocalDate, toWallClock } from '../domain/time';
 import { i18n } from '.';
 
 const MINUTES_PER_HOUR = 60;
@@ -14,6 +14,10 @@ const getDateTimeFormatter = memoize(
 const getNumberFormatter = memoize(
   (languageTag) => new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 }),
 );
+
+function parseDate(value) {
+  return new Date(`${getDatePart(value)}T00:00:00Z`);
+}
 
 function formatDuration(totalMinutes) {
   const parts = [
@@ -44,7 +48,11 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
       month: 'short',
       ...(hasWeekday && { weekday: 'short' }),
       ...(hasYear && { year: 'numeric' }),
-    }).format(new Date(`${value.slice(0, 10)}T00:00:00Z`));
+    }).format(parseDate(value));
+  }
+
+  function formatMonth(value) {
+    return getDateTimeFormatter(languageTag, { month: 'short' }).format(parseDate(value));
   }
 
   function formatCompactDate(value, options) {
@@ -55,7 +63,7 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
   }
 
   function formatRelativeDate(value, options) {
-    const key = getRelativeDayKeys()[value.slice(0, 10)];
+    const key = getRelativeDayKeys()[getDatePart(value)];
     return key ? i18n.t(key) : formatCompactDate(value, options);
   }
 
@@ -92,6 +100,7 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
 
   return {
     formatDate,
+    formatMonth,
     formatCompactDate,
     formatRelativeDate,
     formatTime,
