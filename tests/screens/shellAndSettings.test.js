@@ -1,0 +1,210 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { getTheme } from '../../src/theme';
+import { launchApp } from '../support/launchApp';
+import { buildDocumentFields } from '../support/recordFields';
+
+jest.mock('expo-linking', () => {
+  const linking = jest.requireActual('expo-linking');
+  return { ...linking, addEventListener: jest.fn(linking.addEventListener) };
+});
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+
+function saveDocument(device) {
+  return device
+    .getServices()
+    .records.saveRecord('document', 'passport', buildDocumentFields({ title: 'My passport' }));
+}
+
+describe('sign-in', () => {
+  it('stays on sign-in with a message when it fails', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    app.dependencies.identityProvider.failNextRequest();
+
+    await pressButton('Continue with Google');
+
+    expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  it('shows no error when the prompt is cancelled', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    app.dependencies.identityProvider.setAccount(null);
+
+    await pressButton('Continue with Google');
+
+    expect(
+      await screen.findByRole('button', { name: 'Continue with Google', busy: false }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Sign-in failed, try again')).toBeNull();
+  });
+
+  it('explains an expired session', async () => {
+    const app = await launchApp({ url: '/settings' });
+    await findHeading('Settings');
+
+    await act(() => app.dependencies.authClient.signOut());
+
+    expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  it('resumes the launch link after sign-in, above the Documents tab', async () => {
+    const app = await launchApp({ isSignedIn: false, url: '/settings/privacy' });
+
+    await pressButton('Continue with Google');
+    await findHeading('Your data and privacy');
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('resumes a link that arrived while signed out', async () => {
+    Linking.addEventListener.mockClear();
+    await launchApp({ isSignedIn: false });
+    await screen.findByRole('button', { name: 'Continue with Google' });
+    await act(async () => {
+      Linking.addEventListener.mock.calls.forEach(([, listener]) =>
+        listener({ url: 'valise://settings/privacy' }),
+      );
+    });
+
+    await pressButton('Continue with Google');
+
+    expect(await findHeading('Your data and privacy')).toBeOnTheScreen();
+  });
+
+  it('goes back from an unknown link to the Documents tab', async () => {
+    await launchApp({ url: '/unknown/route' });
+
+    await pressButton('Go back');
+
+    expect(await findHeading('Documents')).toBeOnTheScreen();
+  });
+});
+
+describe('storage', () => {
+  it('retries after the device key could not be read', async () => {
+    const app = await launchApp({ prepare: saveDocument });
+    const { keychain } = app.dependencies;
+    await app.restart({
+      whileStopped: () => keychain.setReadError(new Error('Keychain is locked')),
+    });
+    await screen.findByText('Valise couldn’t read what’s saved on this phone');
+
+    keychain.setReadError(null);
+    await pressButton('Retry');
+
+    expect(await screen.findByText('My passport')).toBeOnTheScreen();
+  });
+});
+
+describe('app lock', () => {
+  async function enableAppLock(device) {
+    await device.getServices().appLock.setEnabled(true);
+    device.dependencies.biometrics.setDefaultResult('cancelled');
+  }
+
+  it('mounts a link target only after unlocking', async () => {
+    const app = await launchApp({ prepare: enableAppLock });
+    await app.restart({ url: '/settings/privacy' });
+    await findHeading('Valise is locked');
+    expect(screen.queryByText('Your data and privacy', { includeHiddenElements: true })).toBeNull();
+
+    app.dependencies.biometrics.queueResults('success');
+    await pressButton('Unlock');
+
+    expect(await findHeading('Your data and privacy')).toBeOnTheScreen();
+  });
+
+  it('hides an open dialog until it is unlocked again', async () => {
+    const { dependencies } = await launchApp({ url: '/settings', prepare: enableAppLock });
+    await pressButton('Sign out');
+
+    act(() => dependencies.appState.setState('background'));
+    expect(screen.queryByText('Sign out?')).toBeNull();
+    dependencies.biometrics.queueResults('success');
+    act(() => dependencies.appState.setState('active'));
+
+    expect(await findHeading('Sign out?')).toBeOnTheScreen();
+  });
+
+  it('explains that it needs a screen lock', async () => {
+    const app = await launchApp({ url: '/settings' });
+    app.dependencies.biometrics.setSecurityLevel('none');
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'App lock' }));
+
+    expect(await screen.findByText('Set up a screen lock first')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  });
+});
+
+describe('settings', () => {
+  function launchWithUnsyncedChange() {
+    return launchApp({
+      url: '/settings',
+      async prepare(device) {
+        await device.getServices().sync.run();
+        device.setOnline(false);
+        await saveDocument(device);
+      },
+    });
+  }
+
+  it('counts pending changes until they have synced', async () => {
+    const app = await launchWithUnsyncedChange();
+    expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
+
+    act(() => app.setOnline(true));
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  it('warns about unsynced changes before signing out', async () => {
+    await launchWithUnsyncedChange();
+
+    await pressButton('Sign out');
+    expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
+    await pressButton('Sign out anyway');
+
+    expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+  });
+
+  it('applies the chosen appearance', async () => {
+    await launchApp({ url: '/settings' });
+    await pressButton(/^Appearance/);
+
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+
+    expect(await findHeading('Settings')).toHaveStyle({
+      color: getTheme({ isDark: true }).colors.textPrimary,
+    });
+  });
+
+  it('enables account deletion only for the exact word', async () => {
+    await launchApp({ url: '/settings/delete-account' });
+
+    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELET');
+
+    expect(screen.getByRole('button', { name: 'Delete my account and data' })).toBeDisabled();
+  });
+
+  it('deletes nothing while offline and says so', async () => {
+    const app = await launchApp({ url: '/settings/delete-account' });
+    act(() => app.setOnline(false));
+    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+
+    await pressButton('Delete my account and data');
+
+    expect(await screen.findByText(/nothing was deleted/)).toBeOnTheScreen();
+    expect(app.getServices().session.store.getState().status).toBe('signedIn');
+  });
+});
