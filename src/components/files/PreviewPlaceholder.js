@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIME_TYPES } from '../../domain/fileType';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
 import IconTile from '../common/IconTile';
@@ -18,10 +17,8 @@ function getAppearance(file, status) {
   if (status === 'downloading') {
     return { icon: 'cloud-download-outline', tone: 'info', titleKey: 'files.preview.downloading' };
   }
-  // Only a password keeps the import from counting the pages of a PDF.
-  return file.mimeType === MIME_TYPES.pdf && !file.pageCount
-    ? { icon: 'lock-closed-outline', titleKey: 'files.preview.protected' }
-    : { icon: 'document-outline', titleKey: 'files.preview.tapToOpen' };
+  const titleKey = file.previewKey ? 'files.preview.tapToOpen' : 'files.preview.noPreview';
+  return { icon: 'document-outline', titleKey };
 }
 
 /** Stands in for the preview of `file` (null before its upload), given its `useFileState` status. */

@@ -1,16 +1,12 @@
+import difference from 'lodash/difference';
 import range from 'lodash/range';
 import { FILE_CHUNK_BYTES } from '../../domain/limits';
 
-const MAX_PARALLEL_CHUNK_COUNT = 3;
-
 /**
  * The MediaStore that keeps files in the project's own functions. `file` is { mimeType, sizeBytes,
- * sha256, readRange(start, end) }, so that no more than a few chunks are in memory.
+ * sha256, readRange(start, end) }, so that only one chunk is in memory.
  */
 export function createMediaStore({ api, crypto }) {
-  // Parallel chunks share the bandwidth, so after a timeout they are sent singly.
-  let parallelChunkCount = MAX_PARALLEL_CHUNK_COUNT;
-
   async function sendChunk(file, fileKey, chunkIndex) {
     const { mimeType, sizeBytes, sha256 } = file;
     const start = chunkIndex * FILE_CHUNK_BYTES;
@@ -23,30 +19,14 @@ export function createMediaStore({ api, crypto }) {
   async function put(file, fileKey, onProgress) {
     const chunkCount = Math.ceil(file.sizeBytes / FILE_CHUNK_BYTES);
     const { receivedChunkIndexes } = await api.call('getUploadStatus', { fileKey });
-    const missingIndexes = range(chunkCount).filter(
-      (index) => !receivedChunkIndexes.includes(index),
-    );
-    let receivedCount = chunkCount - missingIndexes.length;
-    let failure = null;
-    onProgress?.(receivedCount / chunkCount);
-
-    async function sendMissingChunks() {
-      while (missingIndexes.length > 0 && !failure) {
-        try {
-          await sendChunk(file, fileKey, missingIndexes.shift());
-          receivedCount += 1;
-          onProgress?.(receivedCount / chunkCount);
-        } catch (error) {
-          failure ??= error;
-        }
-      }
+    const missingIndexes = difference(range(chunkCount), receivedChunkIndexes);
+    // Chunks go singly: the server records each in a transaction on the same document, and on a
+    // slow connection parallel calls would all time out.
+    for (const [sentCount, chunkIndex] of missingIndexes.entries()) {
+      onProgress?.(1 - (missingIndexes.length - sentCount) / chunkCount);
+      await sendChunk(file, fileKey, chunkIndex);
     }
-
-    await Promise.all(range(parallelChunkCount).map(sendMissingChunks));
-    if (failure) {
-      parallelChunkCount = failure.code === 'timeout' ? 1 : parallelChunkCount;
-      throw failure;
-    }
+    onProgress?.(1);
   }
 
   async function getUrl(fileKey) {

@@ -11,7 +11,7 @@ import { isStagedKey, isStagedKeyExpired } from './stagedKeys';
 /** Removes files that nothing refers to and evicts the optional ones that exceed the budget. */
 export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory, clock }) {
   const runExclusively = pLimit(1);
-  // Keys of uploads that have been built but that no record refers to yet.
+  // Keys of downloads in progress, and of uploads that no record refers to yet.
   const reservedKeys = new Set();
 
   function getRequiredDocuments() {
@@ -40,7 +40,7 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
     await recordStore.waitUntilLoaded();
     await cacheHistory.load();
     const allEntries = await fileCache.listEntries();
-    const { isLoaded, unreadableIds } = recordStore.state.getState();
+    const { unreadableIds } = recordStore.state.getState();
     const [stagedEntries, entries] = partition(allEntries, ({ fileKey }) => isStagedKey(fileKey));
     const nowMs = clock.getNowMs();
     const unreferenced = stagedEntries.filter(({ fileKey }) => isStagedKeyExpired(fileKey, nowMs));
@@ -50,7 +50,7 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
     const groups = [];
 
     const entriesById = groupBy(
-      entries.filter(({ fileKey }) => isLoaded && !reservedKeys.has(fileKey)),
+      entries.filter(({ fileKey }) => !reservedKeys.has(fileKey)),
       ({ fileKey }) => getRecordReference(fileKey, user.id).id,
     );
     for (const documentEntries of Object.values(entriesById)) {
@@ -70,7 +70,7 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
         unreferenced.push(...documentEntries);
       }
     }
-    return { allEntries, unreferenced, groups, isLoaded };
+    return { allEntries, unreferenced, groups };
   }
 
   function listEvictionCandidates(groups) {
@@ -97,10 +97,7 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
   /** Removes unreferenced files, then evicts until the optional ones fit `budgetBytes`. */
   function cleanCache(budgetBytes = FILE_CACHE_BUDGET_BYTES) {
     return runExclusively(async () => {
-      const { unreferenced, groups, isLoaded } = await classifyEntries();
-      if (!isLoaded) {
-        return;
-      }
+      const { unreferenced, groups } = await classifyEntries();
       await updateHistory(groups);
       const evictions = selectEvictions(listEvictionCandidates(groups), budgetBytes);
       for (const { fileKey } of [...unreferenced, ...evictions.flatMap(({ entries }) => entries)]) {

@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import { isUnusableEntryError } from './fileCache';
 
 /**
@@ -7,7 +6,7 @@ import { isUnusableEntryError } from './fileCache';
  */
 export function createCacheHistory({ user, fileSystem, encryptedFiles, clock }) {
   const path = `${user.id}/cache-history`;
-  let entries = new Map();
+  let entries = null;
   let isDirty = false;
 
   async function readEntries() {
@@ -21,18 +20,18 @@ export function createCacheHistory({ user, fileSystem, encryptedFiles, clock }) 
     }
   }
 
-  const load = once(async () => {
-    entries = new Map(await readEntries());
-  });
-
-  function updateEntry(id, changes) {
-    entries.set(id, { ...entries.get(id), ...changes });
-    isDirty = true;
+  async function load() {
+    if (entries === null) {
+      const storedEntries = await readEntries();
+      // A concurrent call may have finished first, and its entries may have changed since.
+      entries ??= new Map(storedEntries);
+    }
   }
 
   async function recordUse(id, file) {
     await load();
-    updateEntry(id, { usedAtMs: clock.getNowMs(), file });
+    entries.set(id, { usedAtMs: clock.getNowMs(), file });
+    isDirty = true;
   }
 
   function removeOtherEntries(keptIds) {

@@ -95,6 +95,7 @@ export function createDownloader({
         return;
       }
       setDownload(fileKey, { progress: 0 });
+      cacheCleaner.reserveKeys([fileKey]);
       try {
         await cacheCleaner.retryOnFullDisk(() => transferFile(file));
         setDownload(fileKey, undefined);
@@ -105,6 +106,8 @@ export function createDownloader({
           await fileCache.removeFile(fileKey);
         }
         throw error;
+      } finally {
+        cacheCleaner.releaseKeys([fileKey]);
       }
     });
   }

@@ -22,8 +22,20 @@ export function createFileImporter(context) {
   }
 
   async function readPdf(uri, sizeBytes) {
-    const bytes = await fileSystem.readRange(uri, 0, sizeBytes);
-    return { ...(await pdfRenderer.inspectPdf(bytes)), bytes, mimeType: MIME_TYPES.pdf };
+    const content = {
+      bytes: await fileSystem.readRange(uri, 0, sizeBytes),
+      mimeType: MIME_TYPES.pdf,
+    };
+    try {
+      return { ...(await pdfRenderer.inspectPdf(content.bytes)), ...content };
+    } catch (error) {
+      if (error.code === 'unsupported-file') {
+        throw error;
+      }
+      // A renderer that ran out of time or memory costs the preview, not the document.
+      errorReporter.report(error);
+      return content;
+    }
   }
 
   async function stageContent({ bytes, previewBytes, thumbnailBytes, ...content }) {

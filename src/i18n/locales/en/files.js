@@ -51,7 +51,7 @@ export default {
   preview: {
     open: 'Open {{title}}',
     tapToOpen: 'Tap to open',
-    protected: 'Password protected',
+    noPreview: 'No preview. Tap to open',
     downloading: 'Downloading',
   },
   upload: {
