@@ -5,6 +5,7 @@ import { seedSampleData } from '../../dev/sampleData';
 import { HOME_TIME_ZONE } from '../../dev/sampleData/items';
 import { toEpochMs } from '../../src/domain/time';
 import { createAccountIdentity } from '../support/accounts';
+import { captureDeviceSnapshot, restoreDeviceSnapshot } from '../support/browser/deviceSnapshot';
 import { openApp } from '../support/browser/openApp';
 import { createSettleWaiter } from './waitUntilSettled';
 
@@ -18,16 +19,19 @@ const isWriteCall = (url) => url.includes('/functions/') && !READ_CALL_PATTERN.t
 export function createSceneRunner(browser, contextOptions) {
   const getSharedSample = once(() => seedSampleData());
 
-  async function openDevice({ sample, isReadOnly = false, ...options }) {
+  async function openDevice({ sample, snapshot, ...options }) {
     let waitUntilSettled;
     const app = await openApp(browser, {
       ...contextOptions,
       ...options,
       nowMs: toEpochMs(`${sample.today}T${SCENE_TIME}`, HOME_TIME_ZONE),
       async beforeLoad({ page }) {
-        const isHeld = (url) => isReadOnly && isWriteCall(url);
+        if (snapshot) {
+          await restoreDeviceSnapshot(page, snapshot);
+        }
+        const isHeld = (url) => Boolean(snapshot) && isWriteCall(url);
         waitUntilSettled = createSettleWaiter(page, (request) => isHeld(request.url()));
-        // A write is never answered, so it stays on this device and no other scene sees it.
+        // A copy of the shared sample gets no answer to its writes, so no other scene sees them.
         await page.route(
           (url) => isHeld(url.href),
           () => {},
@@ -43,14 +47,14 @@ export function createSceneRunner(browser, contextOptions) {
     return app;
   }
 
-  const getSampleStorageState = once(async () => {
+  const getSampleSnapshot = once(async () => {
     const app = await openSyncedDevice({
       sample: await getSharedSample(),
       account: TEST_ACCOUNTS.alex,
     });
-    const storageState = await app.context.storageState({ indexedDB: true });
+    const snapshot = await captureDeviceSnapshot(app.page);
     await app.close();
-    return storageState;
+    return snapshot;
   });
 
   const deviceOpeners = {
@@ -63,8 +67,7 @@ export function createSceneRunner(browser, contextOptions) {
     sample: async () =>
       openDevice({
         sample: await getSharedSample(),
-        storageState: await getSampleStorageState(),
-        isReadOnly: true,
+        snapshot: await getSampleSnapshot(),
       }),
     async ownSample() {
       const accounts = mapValues(TEST_ACCOUNTS, (account) => createAccountIdentity(account));
@@ -72,7 +75,7 @@ export function createSceneRunner(browser, contextOptions) {
     },
   };
 
-  return async function openScene({ account = 'sample', path = '/', prepare }) {
+  return async function openScene({ name, account = 'sample', path = '/', prepare }) {
     const app = await deviceOpeners[account]();
     try {
       await app.evaluate(({ recordStore }) => recordStore?.waitUntilLoaded());
@@ -83,7 +86,7 @@ export function createSceneRunner(browser, contextOptions) {
       await app.waitUntilSettled();
       return app;
     } catch (error) {
-      await app.page.screenshot({ path: '.cache/failed-scene.png' });
+      await app.page.screenshot({ path: `.cache/failed-scenes/${name}.png` });
       await app.close();
       throw new Error([error.message, ...app.errors].join('\n'), { cause: error });
     }

@@ -31,7 +31,7 @@ function installTestHooks({ nowMs }) {
 
 /**
  * Opens the dev entry on a new device: a browser context with a phone's screen. It is signed in as
- * `account` when given. `storageState` restores another device's storage; `nowMs` sets the clock.
+ * `account` when given. `nowMs` sets the clock; other options go to `newContext`.
  */
 export async function openApp(
   browser,
@@ -54,10 +54,20 @@ export async function openApp(
   const errors = [];
   let isOnline = true;
 
-  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  function recordError(text) {
+    const summary = text
+      .replace(/ \(?https?:\S+/g, '')
+      .split('\n')
+      .slice(0, 4)
+      .join('\n');
+    if (!errors.includes(summary)) {
+      errors.push(summary);
+    }
+  }
+  page.on('pageerror', (error) => recordError(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.text().startsWith('Reported error:')) {
-      errors.push(message.text());
+      recordError(message.text());
     }
   });
   await page.addInitScript(installTestHooks, { nowMs });
