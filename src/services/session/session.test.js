@@ -6,6 +6,7 @@ import { createAppServices } from '../createAppServices';
 const OTHER_ACCOUNT = { subject: 'user-2', email: 'user-2@example.com', displayName: 'Other' };
 
 let device;
+let appServices;
 let session;
 
 const flushTimers = () => jest.advanceTimersByTimeAsync(0);
@@ -17,8 +18,9 @@ function listAccountData() {
 }
 
 async function restartApp() {
-  await session?.stop();
-  ({ session } = createAppServices(device));
+  await appServices?.stop();
+  appServices = createAppServices(device);
+  ({ session } = appServices);
   await flushTimers();
 }
 
@@ -52,7 +54,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await session.stop();
+  await appServices.stop();
   jest.useRealTimers();
 });
 
