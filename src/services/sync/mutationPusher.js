@@ -1,12 +1,9 @@
-import pLimit from 'p-limit';
 import { getMutationCall, setMutationError } from '../../domain/entry';
 import { isTransientError } from '../../domain/errors';
 import { resolveNoteConflict } from './noteConflicts';
 
-// Every write updates the account's sequence number, so more concurrency only adds contention.
-const CONCURRENT_CALL_COUNT = 2;
 // A few failing mutations block no others, but a lost connection ends the run.
-const MAX_FAILURE_COUNT = 6;
+const MAX_FAILURE_COUNT = 4;
 const SESSION_ERROR_CODES = new Set(['signed-out', 'account-deleted']);
 
 /** Sends the pending changes of every record type. */
@@ -60,20 +57,19 @@ export function createMutationPusher(context) {
     }
   }
 
-  /** Sends until nothing is sendable, then throws the first failure that a retry can fix. */
+  /**
+   * Sends until nothing is sendable, then throws the first failure that a retry can fix. Calls are
+   * sequential because every write locks the account's sequence number.
+   */
   async function pushMutations() {
-    const limitConcurrency = pLimit(CONCURRENT_CALL_COUNT);
     const errors = [];
-    const attemptMutation = async ({ type, id }) => {
-      if (errors.length < MAX_FAILURE_COUNT) {
-        await pushMutation(type, id).catch((error) => errors.push(error));
-      }
-    };
     let batch = listSendableEntries();
     while (batch.length > 0 && errors.length === 0) {
-      await Promise.all(
-        batch.map((pendingEntry) => limitConcurrency(attemptMutation, pendingEntry)),
-      );
+      for (const { type, id } of batch) {
+        if (errors.length < MAX_FAILURE_COUNT) {
+          await pushMutation(type, id).catch((error) => errors.push(error));
+        }
+      }
       batch = listSendableEntries();
     }
     if (errors.length > 0) {
