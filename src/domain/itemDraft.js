@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { getDueOccurrence, isRepeating } from './recurrence';
@@ -28,6 +29,11 @@ function getNextFullHour({ nowMs, timeZone }) {
 
 function addHour(wallClock) {
   return formatAsUtc(parseAsUtc(wallClock) + HOUR_MS);
+}
+
+/** An end at midnight closes the previous date. */
+function isMidnight(wallClock) {
+  return getTimePart(wallClock) === '00:00';
 }
 
 function getDefaultEventFields(start, timeZone) {
@@ -78,12 +84,13 @@ export function getKindChanges(draft, kind, now) {
 
 /** Keeps the dates and drops the times. */
 export function getAllDayChanges({ start, end }) {
+  const startDate = getDatePart(start);
+  const lastDate = end && addDays(getDatePart(end), isMidnight(end) ? -1 : 0);
   // An eastbound flight over the date line can land on an earlier date than it left.
-  const lastWallClock = end && (end < start ? start : end);
   return {
     allDay: true,
-    start: getDatePart(start),
-    end: lastWallClock && getDatePart(lastWallClock),
+    start: startDate,
+    end: lastDate && max([startDate, lastDate]),
     ...NO_TIME_ZONES,
   };
 }
@@ -102,7 +109,7 @@ export function getTimedChanges(draft, timedDraft, now) {
   return {
     allDay: false,
     start,
-    end: isReversed ? addDays(end, 1) : end,
+    end: isReversed || (end !== null && isMidnight(end)) ? addDays(end, 1) : end,
     startTimeZone,
     endTimeZone,
   };
