@@ -62,6 +62,12 @@ function createPhoneProject(displayName, preset, directories) {
       getTransformIgnorePattern([...PHONE_PACKAGES, ...ES_MODULE_PACKAGES]),
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest ignores the `react-native` field that Metro follows to this component's source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpPhone.js'],
   };
 }

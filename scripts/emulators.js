@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 import firebaseConfig from '../firebase.json';
-import { startProcess, waitForExit } from './processes';
+import { startProcess, stopProcess } from './processes';
 
 const HOST = '127.0.0.1';
 const READY_MESSAGE = 'All emulators ready';
@@ -54,14 +54,12 @@ export async function startEmulators({ projectId, configPath = 'firebase.json', 
     args.push(...(fs.existsSync(dataDirectory) ? ['--import', dataDirectory] : []));
   }
   writeCliProfile();
-  // In a process group of its own it gets one SIGINT, from `stop`. A second would skip the export.
+  // In a process group of its own, Ctrl-C does not reach Java before the data has been exported.
   const child = startProcess('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: { XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
   });
-  const interrupt = () => child.killed || child.kill('SIGINT');
-  process.on('exit', interrupt);
   await waitUntilReady(child, `.cache/${projectId}-emulators.log`);
 
   Object.assign(process.env, {
@@ -70,12 +68,7 @@ export async function startEmulators({ projectId, configPath = 'firebase.json', 
     FIRESTORE_EMULATOR_HOST: `${HOST}:${emulators.firestore.port}`,
     FUNCTIONS_EMULATOR_HOST: `${HOST}:${emulators.functions.port}`,
   });
-  return {
-    async stop() {
-      interrupt();
-      await waitForExit(child);
-    },
-  };
+  return { stop: () => stopProcess(child) };
 }
 
 /** Starts empty emulators on free ports, so that they can run beside those of `npm run dev`. */

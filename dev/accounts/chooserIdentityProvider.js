@@ -1,23 +1,18 @@
-import { AppRegistry } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { createIdToken } from '../fakes/identityProvider';
 import AccountChooser from './AccountChooser';
+import { mountOverlay } from './mountOverlay';
 
 /** An identity provider that shows the test accounts over the app in place of Google's prompt. */
 export function createChooserIdentityProvider() {
   const promptStore = createStore(() => ({ onChoose: null }));
 
-  function ChooserHost({ children }) {
+  function ChooserOverlay() {
     const onChoose = useStore(promptStore, (state) => state.onChoose);
-    return (
-      <>
-        {children}
-        {onChoose ? <AccountChooser onChoose={onChoose} /> : null}
-      </>
-    );
+    return onChoose ? <AccountChooser onChoose={onChoose} /> : null;
   }
-  AppRegistry.setWrapperComponentProvider(() => ChooserHost);
+  mountOverlay(ChooserOverlay);
 
   return {
     async requestIdToken() {

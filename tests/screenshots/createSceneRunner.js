@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import { SAMPLE_NOTE_PASSWORD, TEST_ACCOUNTS } from '../../dev/accounts/testAccounts';
@@ -9,6 +10,7 @@ import { captureDeviceSnapshot, restoreDeviceSnapshot } from '../support/browser
 import { openApp } from '../support/browser/openApp';
 import { createSettleWaiter } from './waitUntilSettled';
 
+const SNAPSHOT_PATH = '.cache/sample-device.json';
 const SCENE_TIME = '14:10';
 const READ_CALL_PATTERN = /\/functions\/(list|get|download|createProfile|registerPushToken|s\/)/;
 const FIRST_SYNC_SETTLING = { quietPeriodMs: 1000, timeoutMs: 30_000 };
@@ -47,13 +49,19 @@ export function createSceneRunner(browser, contextOptions) {
     return app;
   }
 
+  // The snapshot is valid for as long as the emulators that issued its user id keep running.
   const getSampleSnapshot = once(async () => {
-    const app = await openSyncedDevice({
-      sample: await getSharedSample(),
-      account: TEST_ACCOUNTS.alex,
-    });
+    const sample = await getSharedSample();
+    const cachedSnapshot = fs.existsSync(SNAPSHOT_PATH)
+      ? fs.readFileSync(SNAPSHOT_PATH, 'utf8')
+      : '';
+    if (cachedSnapshot.includes(sample.alex.userId)) {
+      return cachedSnapshot;
+    }
+    const app = await openSyncedDevice({ sample, account: TEST_ACCOUNTS.alex });
     const snapshot = await captureDeviceSnapshot(app.page);
     await app.close();
+    fs.writeFileSync(SNAPSHOT_PATH, snapshot);
     return snapshot;
   });
 

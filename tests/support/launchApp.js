@@ -11,6 +11,11 @@ const routeContext = requireContext(path.resolve('app'));
 // The first run compiles every route, which must not count against the timeout of a test.
 routeContext.keys().forEach(routeContext);
 
+// Services update the stores from real timers and network responses, which `act` cannot wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /**
  * Renders the real routes on a test device, with real timers. `prepare(device)` runs after sign-in
  * and before the first render. Other options are those of `createTestDevice`.

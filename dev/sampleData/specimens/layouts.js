@@ -10,7 +10,7 @@ import {
   MUTED_COLOR,
 } from './drawing';
 
-const CARD_SIZE = [358, 204];
+const CARD_SIZE = [358, 196];
 const MACHINE_LINE_LENGTH = 36;
 
 function drawPortrait(context, palette) {
@@ -51,9 +51,9 @@ export function drawCard(specimen) {
   drawPortrait(context, palette);
   fields.forEach((field, index) => drawField(context, field, 110, 63 + index * 35));
   drawStamp(context, 288, 104);
-  fillRectangle(context, [0, 162, page.width, 42], '#FFFFFF');
-  drawMachineLine(context, `${kind[0]}<XMP${fields[0][1]}`, 179);
-  drawMachineLine(context, `${fields[1][1]}<XMP<<SPECIMEN`, 194);
+  fillRectangle(context, [0, 158, page.width, 38], '#FFFFFF');
+  drawMachineLine(context, `${kind[0]}<XMP${fields[0][1]}`, 173);
+  drawMachineLine(context, `${fields[1][1]}<XMP<<SPECIMEN`, 187);
   return page;
 }
 
@@ -71,9 +71,9 @@ export function drawBoardingPass(specimen) {
   fields.forEach((field, index) =>
     drawField(context, field, [16, 130, 210][index % 3], 120 + Math.floor(index / 3) * 44),
   );
-  fillRectangle(context, [272, 40, 86, 164], '#FFFFFF');
-  drawBarcode(context, fields.flat().join(''), [284, 56, 64, 110]);
-  drawText(context, 'SPECIMEN', 315, 186, {
+  fillRectangle(context, [272, 40, 86, 156], '#FFFFFF');
+  drawBarcode(context, fields.flat().join(''), [284, 56, 64, 104]);
+  drawText(context, 'SPECIMEN', 315, 180, {
     size: 11,
     isBold: true,
     color: palette.dark,
