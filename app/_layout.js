@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import AppProviders from '../src/components/shell/AppProviders';
+import LinkResumer from '../src/components/shell/LinkResumer';
 import RootStack from '../src/components/shell/RootStack';
 import { useAppFonts } from '../src/hooks/shell/useAppFonts';
-import { useLinkResume } from '../src/hooks/shell/useLinkResume';
 import { useServices } from '../src/hooks/useServices';
 import { useSession } from '../src/hooks/useSession';
 
@@ -20,7 +20,6 @@ export default function RootLayout() {
   const hasFonts = useAppFonts();
   const isRestored = useSession((state) => state.status !== 'restoring');
   const isReady = hasFonts && isRestored;
-  useLinkResume();
 
   useEffect(() => {
     if (isReady) {
@@ -28,13 +27,15 @@ export default function RootLayout() {
     }
   }, [isReady]);
 
-  if (!isReady) {
-    return null;
-  }
   return (
-    <AppProviders>
-      <RootStack />
-      <pdfRenderer.Host />
-    </AppProviders>
+    <>
+      <LinkResumer />
+      {isReady && (
+        <AppProviders>
+          <RootStack />
+          <pdfRenderer.Host />
+        </AppProviders>
+      )}
+    </>
   );
 }

@@ -97,7 +97,7 @@ describe('storage', () => {
     await app.restart({
       whileStopped: () => keychain.setReadError(new Error('Keychain is locked')),
     });
-    await screen.findByText('Valise couldn’t read what’s saved on this phone');
+    await screen.findByText('Your data didn’t load');
 
     keychain.setReadError(null);
     await pressButton('Retry');

@@ -26,7 +26,7 @@ export default function EmptyState({
   const Container = isCard ? Card : View;
   return (
     <Container style={[styles.container, style]}>
-      <Rings diameters={illustration ? [146, 182] : [130, 166]} color="divider">
+      <Rings diameters={illustration ? [146, 182] : [130, 166]} color="illustrationRing">
         <View style={[styles.disc, { backgroundColor: tones[tone].tint }]}>
           {illustration ?? <Icon name={icon} size={42} color={TONE_TOKENS[tone].color} />}
         </View>

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
   bannerIcon: { width: sizes.iconButtonSize, height: sizes.iconButtonSize },
   centeredIcon: { alignSelf: 'center' },
   texts: { flex: 1, justifyContent: 'center' },
-  action: { alignSelf: 'center', maxWidth: '45%' },
+  action: { flexGrow: 0, alignSelf: 'center', maxWidth: '45%' },
   bannerAction: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
+    overflow: 'hidden',
   },
   compactPill: { paddingHorizontal: spacing.md - 2 },
 });

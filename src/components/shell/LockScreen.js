@@ -7,13 +7,13 @@ import { useAppLock } from '../../hooks/settings/useAppLock';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import Button from '../common/Button';
 import GradientCard from '../common/GradientCard';
 import Icon from '../common/Icon';
 import Rings from '../common/Rings';
 import Text from '../common/Text';
-import { useTheme } from '../../hooks/useTheme';
 
 const RING_DIAMETERS = [152, 200, 248];
 const MESSAGE_KEYS = {

@@ -68,11 +68,9 @@ export default function TabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1 },
-  // The minimum width keeps the longest label on one line on a 320 pt screen.
+  bar: { flexDirection: 'row', paddingHorizontal: spacing.chipGap, borderTopWidth: 1 },
   tab: {
-    flexGrow: 1,
-    minWidth: '18%',
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     minHeight: sizes.tabBarHeight,
@@ -84,7 +82,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 52,
     height: 30,
+    overflow: 'hidden',
     borderRadius: radii.pill,
   },
-  label: { letterSpacing: -0.1 },
+  // Wider than its tab on a 320 pt screen, so that the longest label stays on one line.
+  label: { width: 72, letterSpacing: -0.1, textAlign: 'center' },
 });

@@ -6,13 +6,10 @@ import { fontFamilies } from '../../theme';
 const WIDTH = 328;
 const HEIGHT = 180;
 const FIELD_NAMES = ['name', 'number', 'expiry'];
-const MACHINE_READABLE_LINES = ['P<XMPSAMPLE<<ALEX', 'XS2047719<XMP<<SPECIMEN'].map((line) =>
-  line.padEnd(36, '<'),
-);
-// One position per character imitates a monospaced font.
-const CHARACTER_POSITIONS = range(36)
-  .map((index) => 15 + index * 8.3)
-  .join(' ');
+const MACHINE_READABLE_LINES = [
+  'P<XMPSAMPLE<<ALEX'.padEnd(36, '<'),
+  'XS2047719<XMP<<SPECIMEN'.padEnd(36, '<'),
+];
 const WAVE_PATH = range(30, 150, 11)
   .map((y) => `M-20 ${y}q30-14 60 0${'t60 0'.repeat(5)}`)
   .join('');
@@ -81,7 +78,8 @@ export default function PassportDrawing({ transform }) {
         {MACHINE_READABLE_LINES.map((line, index) => (
           <Text
             key={line}
-            x={CHARACTER_POSITIONS}
+            x={15}
+            letterSpacing={1.8}
             y={158 + index * 14}
             fontFamily={fontFamilies.regular}
             fontSize={10.5}

@@ -22,7 +22,7 @@ export default function SignInHero() {
       <Rings diameters={RING_DIAMETERS} style={[styles.rings, { marginTop: top }]} />
       <View style={[styles.drawing, { top: top + spacing.sm }]}>
         <Svg width="100%" height="100%" viewBox="0 70 390 370">
-          <BoardingPassDrawing transform="translate(116 88) rotate(8)" />
+          <BoardingPassDrawing transform="translate(116 78) rotate(8)" />
           <PassportDrawing transform="translate(22 210) rotate(-5)" />
           <G transform="translate(226 376)">
             <Rect width={136} height={40} rx={20} fill={paperColors.surface} />

@@ -22,7 +22,7 @@ export default {
     enablePrompt: 'Turn on app lock',
     disablePrompt: 'Turn off app lock',
     lockedTitle: 'Valise is locked',
-    lockedMessage: 'Use your face, fingerprint or passcode to open it.',
+    lockedMessage: 'Use your face, fingerprint or passcode.',
     failedMessage: 'That didn’t work. Try again, or use your phone’s passcode.',
     unlock: 'Unlock',
     unavailableTitle: 'App lock can’t work',
@@ -77,7 +77,7 @@ export default {
       },
       devices: {
         title: 'You’re signed out',
-        body: 'This phone is erased now, and your other phones when they next connect.',
+        body: 'Your data leaves this phone now, and your other phones when they next connect.',
       },
     },
     confirmationLabel: 'Type {{word}} to confirm',

@@ -8,11 +8,11 @@ export default {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Everything you saved is still on this phone.',
+    message: 'Everything you saved is still here.',
     retry: 'Try again',
   },
   storage: {
-    loadFailed: 'Valise couldn’t read what’s saved on this phone',
+    loadFailed: 'Your data didn’t load',
     unreadable_one: '{{count}} saved item couldn’t be read',
     unreadable_other: '{{count}} saved items couldn’t be read',
     advice: 'Nothing was erased, and everything else works as usual.',

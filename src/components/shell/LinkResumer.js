@@ -2,10 +2,10 @@ import { addEventListener } from 'expo-linking';
 import { router, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { getResumablePath } from '../../domain/appLinks';
-import { useSession } from '../useSession';
+import { useSession } from '../../hooks/useSession';
 
 /** Opens, after sign-in, the link that launched the app or arrived while signed out. */
-export function useLinkResume() {
+export default function LinkResumer() {
   const status = useSession((state) => state.status);
   const href = useUnstableGlobalHref();
   const pendingPathRef = useRef(getResumablePath(href));
@@ -27,4 +27,6 @@ export function useLinkResume() {
     }
     return undefined;
   }, [status]);
+
+  return null;
 }
