@@ -13,7 +13,9 @@ export default function EventBoundary({ draft, field, hasError, onOpenPicker }) 
   const format = useFormat();
   const labels = useItemLabels();
   const value = draft[field];
-  const dateText = value ? format.formatDate(value, { hasWeekday: true }) : t('tasks.form.notSet');
+  const dateText = value
+    ? format.formatCompactDate(value, { hasWeekday: true })
+    : t('tasks.form.notSet');
   const hasTime = value !== null && !draft.allDay;
   const zoneText = hasTime && labels.formatZone(draft[`${field}TimeZone`], value);
   const color = hasError ? 'danger' : 'textPrimary';

@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useTimeZone } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
+import Divider from '../common/Divider';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
 import ColumnPair from './ColumnPair';
@@ -31,7 +32,7 @@ export default function EventTimesCard({ event, occurrence }) {
         <Text variant="caption" color="textSecondary">
           {t(`tasks.form.${field}`)}
         </Text>
-        <Text variant="bodyStrong">{format.formatDate(value, { hasWeekday: true })}</Text>
+        <Text variant="bodyStrong">{format.formatCompactDate(value, { hasWeekday: true })}</Text>
         {!event.allDay && (
           <>
             <Text variant="display">{format.formatTime(value)}</Text>
@@ -52,11 +53,13 @@ export default function EventTimesCard({ event, occurrence }) {
     <Card>
       {end ? <ColumnPair left={start} right={renderBoundary('end', end, endMs)} /> : start}
       {startMs !== null && endMs > startMs && (
-        <ListRow
-          hasDivider
-          title={t('tasks.detail.duration')}
-          value={format.formatDuration(Math.round((endMs - startMs) / MINUTE_MS))}
-        />
+        <>
+          <Divider />
+          <ListRow
+            title={t('tasks.detail.duration')}
+            value={format.formatDuration(Math.round((endMs - startMs) / MINUTE_MS))}
+          />
+        </>
       )}
     </Card>
   );

@@ -8,8 +8,8 @@ import Text from '../common/Text';
 
 /** The title, detail line and badges of an agenda row. `summary` is from `useItemRowSummary`. */
 export default function ItemRowContent({ title, summary, isMuted, isStruck }) {
-  const isStacked = useIsRowStacked();
   const { timeText, indicators, documentTitle, overdueBadge, warningBadges } = summary;
+  const isStacked = useIsRowStacked() || warningBadges.length > 0;
   const stackedBadges =
     isStacked && overdueBadge ? [overdueBadge, ...warningBadges] : warningBadges;
 
@@ -53,7 +53,7 @@ export default function ItemRowContent({ title, summary, isMuted, isStruck }) {
   );
 }
 
-const MIN_DOCUMENT_WIDTH = 72;
+const MIN_DOCUMENT_WIDTH = 100;
 
 const styles = StyleSheet.create({
   body: { flex: 1 },

@@ -2,21 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTags } from '../../domain/tags';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
+import { useNowMs } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import Badge from '../common/Badge';
 import Text from '../common/Text';
 import ItemHero from './ItemHero';
 import { STATUS_BADGES, getHeroIcon } from './itemStyles';
 
-/** The hero of the detail screen: kind, repeat rule, title, time, status and tags. */
+/** The hero of the detail screen: countdown, repeat rule, title, time, status and tags. */
 export default function ItemSummary({ item, occurrence, status, document }) {
   const { t } = useTranslation();
   const labels = useItemLabels();
+  const nowMs = useNowMs();
   const overline = [
-    t(`tasks.kinds.${item.kind}`),
+    status === 'open' && occurrence !== null && labels.formatCountdown(item, occurrence, nowMs),
     item.repeat !== 'none' && t(`tasks.repeat.${item.repeat}`),
     item.allDay && item.kind === 'event' && t('tasks.allDay'),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const footer = (status !== 'open' || item.tags.length > 0) && (
     <View style={styles.footer}>
       {status !== 'open' && (
@@ -31,9 +35,11 @@ export default function ItemSummary({ item, occurrence, status, document }) {
   return (
     <ItemHero icon={getHeroIcon(item, document)} footer={footer}>
       <View style={styles.summary}>
-        <Text variant="overline" color="heroLabel">
-          {overline.filter(Boolean).join(' · ')}
-        </Text>
+        {overline !== '' && (
+          <Text variant="overline" color="heroLabel">
+            {overline}
+          </Text>
+        )}
         <Text role="heading" variant="title" color="onGradient" selectable>
           {item.title}
         </Text>

@@ -2,11 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLinkedDocumentWarning } from '../../domain/linkedDocument';
-import { getItemTimeZone } from '../../domain/reminderTimes';
-import { DAY_MS, MINUTE_MS, countDaysBetween, getLocalDate, toEpochMs } from '../../domain/time';
-import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
-import { useFormat } from '../../hooks/useFormat';
+import { useNowMs } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import Badge from '../common/Badge';
@@ -17,25 +14,15 @@ import ItemHero from './ItemHero';
 import { getDocumentWarningBadge, getHeroIcon } from './itemStyles';
 import { openDocumentViewer } from './openDocumentViewer';
 
-function useCountdownText(item, occurrence) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { nowMs, timeZone } = useCurrentTime();
-  const remainingMs = toEpochMs(occurrence, getItemTimeZone(item, timeZone)) - nowMs;
-  if (!item.allDay && remainingMs < DAY_MS) {
-    const duration = format.formatDuration(Math.max(1, Math.ceil(remainingMs / MINUTE_MS)));
-    return remainingMs <= 0 ? t('tasks.nextUp.now') : t('tasks.nextUp.inDuration', { duration });
-  }
-  const count = countDaysBetween(getLocalDate(nowMs, timeZone), occurrence);
-  return count <= 0 ? t('tasks.nextUp.today') : t('tasks.nextUp.inDays', { count });
-}
-
 export default function NextUpCard({ item, occurrence }) {
   const { t } = useTranslation();
   const labels = useItemLabels();
+  const nowMs = useNowMs();
   const document = useRecord('document', item.linkedDocumentId);
   const warning = getLinkedDocumentWarning(document, item, occurrence);
-  const overline = t('tasks.nextUp.label', { when: useCountdownText(item, occurrence) });
+  const overline = t('tasks.nextUp.label', {
+    when: labels.formatCountdown(item, occurrence, nowMs),
+  });
   const [firstDescriptionLine] = item.description.split('\n', 1);
   const details = [labels.formatStart(item, occurrence), firstDescriptionLine]
     .filter(Boolean)

@@ -98,8 +98,7 @@ export default function ReminderField({ draft, error, onChange }) {
       />
       <ReminderOffsetSheet
         isOpen={isSheetOpen}
-        isAllDay={draft.allDay}
-        offsets={offsets}
+        draft={draft}
         onSelect={selectOffset}
         onClose={() => setIsSheetOpen(false)}
       />

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { getOffsetPresets } from '../../domain/reminderOffsets';
-import { DEFAULT_REMINDER_TIME } from '../../domain/reminderTimes';
+import { getAnchorWallClock } from '../../domain/reminderTimes';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useFormat } from '../../hooks/useFormat';
 import ChipRow from '../common/ChipRow';
 import Sheet from '../common/Sheet';
 import CustomOffsetForm from './CustomOffsetForm';
 
-export default function ReminderOffsetSheet({ isOpen, isAllDay, offsets, onSelect, onClose }) {
+export default function ReminderOffsetSheet({ isOpen, draft, onSelect, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = useItemLabels();
+  const { allDay: isAllDay, reminderOffsetsMin: offsets } = draft;
   const options = getOffsetPresets(isAllDay)
     .filter((offsetMin) => !offsets.includes(offsetMin))
     .map((value) => ({ value, label: labels.formatOffset(value, isAllDay) }));
-  const time = format.formatTime(DEFAULT_REMINDER_TIME);
+  const time = format.formatTime(getAnchorWallClock(draft, draft.start));
 
   return (
     <Sheet

@@ -10,9 +10,10 @@ export const DOCUMENT_WARNING_TONES = { expired: 'danger', shortValidity: 'warni
 /** Returns the filled icon that stands for `item` on a gradient card. */
 export function getHeroIcon(item, linkedDocument) {
   if (item.kind === 'task') {
-    return 'checkmark';
+    return item.state === 'done' ? 'checkmark-done' : 'flag';
   }
-  return linkedDocument?.type === 'itinerary' ? 'airplane' : 'calendar';
+  const isJourney = linkedDocument?.type === 'itinerary' || item.startTimeZone !== item.endTimeZone;
+  return isJourney ? 'airplane' : 'calendar';
 }
 
 /** Returns the Badge props for a result of `getLinkedDocumentWarning`, or null for none. */

@@ -2,7 +2,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOccurrenceEnd } from '../../domain/recurrence';
 import { splitOffset } from '../../domain/reminderOffsets';
-import { getDatePart, getUtcOffsetMs, isValidTimeZone, toEpochMs } from '../../domain/time';
+import { getItemTimeZone } from '../../domain/reminderTimes';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  countDaysBetween,
+  getLocalDate,
+  getDatePart,
+  getUtcOffsetMs,
+  isValidTimeZone,
+  toEpochMs,
+} from '../../domain/time';
 import { formatUtcOffset, getTimeZoneCity } from '../../domain/timeZoneSearch';
 import { useFormat } from '../useFormat';
 import { useTimeZone } from '../useNow';
@@ -27,6 +37,20 @@ function createItemLabels({ t, format, deviceZone }) {
     formatOffsetBefore(offsetMin, isAllDay) {
       const offset = formatOffset(offsetMin, isAllDay);
       return offsetMin === 0 ? offset : t('tasks.offsets.before', { offset });
+    },
+
+    /** Returns "in 4 h 30 min", "tomorrow" or "in 33 days". */
+    formatCountdown(item, occurrence, nowMs) {
+      const remainingMs = toEpochMs(occurrence, getItemTimeZone(item, deviceZone)) - nowMs;
+      if (item.allDay || remainingMs >= DAY_MS) {
+        const count = countDaysBetween(getLocalDate(nowMs, deviceZone), occurrence);
+        return count <= 0 ? t('tasks.countdown.today') : t('tasks.countdown.inDays', { count });
+      }
+      if (remainingMs <= 0) {
+        return t('tasks.countdown.now');
+      }
+      const duration = format.formatDuration(Math.ceil(remainingMs / MINUTE_MS));
+      return t('tasks.countdown.inDuration', { duration });
     },
 
     /** Returns "Tokyo, GMT+9", with the offset that `zone` has at `wallClock`. */

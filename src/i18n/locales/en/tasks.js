@@ -17,14 +17,13 @@ export default {
     tag: 'Look in another list, or show everything again.',
     clearTag: 'Show all tags',
   },
-  nextUp: {
-    label: 'Next up · {{when}}',
+  nextUp: { label: 'Next up · {{when}}', details: 'View details' },
+  countdown: {
     inDuration: 'in {{duration}}',
     inDays_one: 'tomorrow',
     inDays_other: 'in {{count}} days',
     today: 'today',
     now: 'now',
-    details: 'View details',
   },
   openDocument: 'Open {{title}}',
   status: { overdue: 'Overdue', done: 'Done', past: 'Past' },
