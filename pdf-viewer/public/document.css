@@ -50,7 +50,7 @@
   position: relative;
   display: grid;
   flex: 1;
-  min-height: 300px;
+  min-height: 200px;
   overflow: hidden;
   border-radius: 18px;
   background: var(--surface-muted);
@@ -81,6 +81,10 @@
   background: var(--surface);
 }
 
+.viewport:has(#error-panel:not([hidden])) :is(#stage, #preview) {
+  visibility: hidden;
+}
+
 #loading-panel {
   background: none;
   text-align: center;
@@ -98,6 +102,7 @@
   padding: 0 16px;
   border: 1px solid var(--outline);
   border-radius: 16px;
+  outline-offset: -1px;
   background: none;
   color: inherit;
   font: inherit;

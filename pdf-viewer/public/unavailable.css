@@ -9,6 +9,7 @@
 
 .unavailable p {
   max-width: 32ch;
+  text-wrap: balance;
 }
 
 .illustration {

@@ -31,11 +31,10 @@ export function createStage(element, source, { onRendered, onSwipe, onError }) {
   });
 
   async function renderRequest(currentRequest) {
-    const { pageNumber, rotation } = currentRequest;
+    const { pageNumber, rotation, stageSize } = currentRequest;
     const page = await source.loadPage(pageNumber);
     if (currentRequest !== request) return;
 
-    const stageSize = { width: element.clientWidth, height: element.clientHeight };
     const layout = getFittedLayout(page, rotation, stageSize);
     const nextView = { page, pageNumber, rotation, layout, stageSize };
     const canvas = await pageLayer.renderCanvas(nextView, zoomIdentity);
@@ -49,20 +48,25 @@ export function createStage(element, source, { onRendered, onSwipe, onError }) {
     gestures.resetZoom(layout);
     canvas.dataset.pageNumber = pageNumber;
     onRendered(pageNumber);
-    // Screen readers announce a canvas's fallback content.
-    canvas.textContent = await page.readText();
+    // Screen readers announce a canvas's fallback content. A failure must not hide the page.
+    page.readText().then((text) => canvas.append(text), reportError);
   }
 
   /** Displays page `pageNumber` (from 1), turned clockwise by `rotation` degrees. */
   function showPage({ pageNumber, rotation }) {
-    request = { pageNumber, rotation };
+    const stageSize = { width: element.clientWidth, height: element.clientHeight };
+    request = { pageNumber, rotation, stageSize };
     renderRequest(request).catch(onError);
   }
 
   addSwipeListener(element, (direction) => {
     if (!gestures.isZoomed()) onSwipe(direction);
   });
-  new ResizeObserver(() => request !== null && showPage(request)).observe(element);
+  new ResizeObserver(() => {
+    if (request === null) return;
+    const { width, height } = request.stageSize;
+    if (width !== element.clientWidth || height !== element.clientHeight) showPage(request);
+  }).observe(element);
 
   return { showPage, toggleZoom: gestures.toggleZoom };
 }

@@ -31,6 +31,9 @@ export default function FileView({ document, onSwipe }) {
 
   const message = getStageMessage(page, fileState);
   const isPreviewVisible = previewUri !== null && !page.hasRendered;
+  const isCoveredByText = page.status === 'locked' || (message !== null && !isPreviewVisible);
+  // The other pages of a PDF may be intact.
+  const hasPageControl = page.pageCount !== null || !isCoveredByText;
 
   function renderCover() {
     if (page.status === 'locked') {
@@ -41,7 +44,7 @@ export default function FileView({ document, onSwipe }) {
         {isPreviewVisible && (
           <PreviewImage uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
         )}
-        {message && <StageMessage {...message} isCompact={isPreviewVisible} />}
+        {message && <StageMessage {...message} isBelowPreview={isPreviewVisible} />}
         {!message && !isPreviewVisible && previewGate.isOpen && <OpeningIndicator />}
       </>
     );
@@ -64,13 +67,15 @@ export default function FileView({ document, onSwipe }) {
           </SwipeArea>
         )}
       </View>
-      <PageControl
-        pageNumber={page.pageNumber}
-        pageCount={page.pageCount ?? file?.pageCount}
-        isEnabled={page.pageCount !== null}
-        onTurn={page.turnPage}
-        onRotate={page.rotatePage}
-      />
+      {hasPageControl && (
+        <PageControl
+          pageNumber={page.pageNumber}
+          pageCount={page.pageCount ?? file?.pageCount}
+          isEnabled={page.pageCount !== null}
+          onTurn={page.turnPage}
+          onRotate={page.rotatePage}
+        />
+      )}
     </>
   );
 }

@@ -41,9 +41,7 @@ export default function PasswordForm({ isIncorrect, onSubmit }) {
           error={isIncorrect ? t('viewer.password.incorrect') : undefined}
           isSecure
           autoFocus
-          autoCapitalize="none"
           autoComplete="off"
-          autoCorrect={false}
           returnKeyType="go"
           submitBehavior="submit"
           onChangeText={setPassword}

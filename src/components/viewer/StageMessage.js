@@ -1,32 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
 import ProgressBar from '../common/ProgressBar';
 
-/** Says why no page is displayed. `isCompact` leaves the space to the preview above it. */
-export default function StageMessage({ isCompact, progress, onRetry, ...content }) {
+// In a shorter window the illustration would push Retry out of view.
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
+/** Says why no page is displayed. */
+export default function StageMessage({ isBelowPreview, progress, onRetry, ...content }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const action = onRetry && { actionLabel: t('common.retry'), onAction: onRetry };
   const progressBar = progress !== undefined && (
     <View style={styles.progress}>
       <ProgressBar progress={progress} label={content.title} tone={content.tone} />
     </View>
   );
+  const notice = (
+    <Notice {...content} {...action} style={styles.notice}>
+      {progressBar}
+    </Notice>
+  );
 
-  if (isCompact) {
-    return (
-      <Notice {...content} {...action} style={styles.notice}>
-        {progressBar}
-      </Notice>
-    );
-  }
+  if (isBelowPreview) return notice;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState {...content} {...action}>
-        {progressBar}
-      </EmptyState>
+      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
+        notice
+      ) : (
+        <EmptyState {...content} {...action}>
+          {progressBar}
+        </EmptyState>
+      )}
     </ScrollView>
   );
 }

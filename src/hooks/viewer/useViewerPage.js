@@ -27,7 +27,7 @@ const INITIAL_STATE = {
 export function useViewerPage(document, { onSwipe }) {
   const { files, crypto, errorReporter } = useServices();
   const webViewRef = useRef(null);
-  const fileRef = useRef(null);
+  const openingRef = useRef(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState(INITIAL_STATE);
 
@@ -53,23 +53,24 @@ export function useViewerPage(document, { onSwipe }) {
     down: () => turnPage(-1),
   };
 
-  // A reply goes to the web view that asked, and never to its replacement after Retry.
-  async function replyWith(createReply) {
-    const webView = webViewRef.current;
-    const reply = await createReply();
-    if (webView === webViewRef.current) webView?.postMessage(reply);
+  async function openFile() {
+    openingRef.current = files.openFile(document);
+    await replyWith(({ mimeType, sizeBytes }) =>
+      encodeMessage(APP_MESSAGES.open, { mimeType, sizeBytes }),
+    );
   }
 
-  async function openFile() {
-    fileRef.current = await files.openFile(document);
-    const { mimeType, sizeBytes } = fileRef.current;
-    return encodeMessage(APP_MESSAGES.open, { mimeType, sizeBytes });
+  // A reply that Retry has overtaken must not reach the new web view.
+  async function replyWith(createReply) {
+    const opening = openingRef.current;
+    const reply = await createReply(await opening);
+    if (opening === openingRef.current) webViewRef.current?.postMessage(reply);
   }
 
   const messageHandlers = {
-    [PAGE_MESSAGES.ready]: () => replyWith(openFile),
+    [PAGE_MESSAGES.ready]: openFile,
     [PAGE_MESSAGES.readRange]: (range) =>
-      replyWith(() => encodeChunkMessage(fileRef.current, range, crypto.encodeBase64)),
+      replyWith((file) => encodeChunkMessage(file, range, crypto.encodeBase64)),
     [PAGE_MESSAGES.passwordRequired]: ({ isIncorrect }) =>
       updateState({ status: 'locked', isPasswordIncorrect: isIncorrect }),
     [PAGE_MESSAGES.opened]: ({ pageCount }) => updateState({ status: 'opening', pageCount }),
@@ -99,6 +100,7 @@ export function useViewerPage(document, { onSwipe }) {
   }
 
   function retry() {
+    openingRef.current = null;
     setState(INITIAL_STATE);
     setAttemptCount((count) => count + 1);
   }

@@ -1,27 +1,21 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+
 const COLOR_TOLERANCE = 24;
 
-/** Decodes an image file in `page`. Returns `{ width, height, data }` with RGBA bytes. */
-export async function decodeImage(page, bytes) {
-  const { base64, ...size } = await page.evaluate(async (input) => {
-    const blob = new Blob([Uint8Array.from(atob(input), (character) => character.charCodeAt(0))]);
-    const bitmap = await createImageBitmap(blob);
-    const { width, height } = bitmap;
-    const context = new OffscreenCanvas(width, height).getContext('2d');
-    context.drawImage(bitmap, 0, 0);
-    const reader = new FileReader();
-    await new Promise((resolve) => {
-      reader.onload = resolve;
-      reader.readAsDataURL(new Blob([context.getImageData(0, 0, width, height).data]));
-    });
-    return { width, height, base64: reader.result.split(',')[1] };
-  }, Buffer.from(bytes).toString('base64'));
-  return { ...size, data: Buffer.from(base64, 'base64') };
+/** Decodes an image file. Returns `{ width, height, data }` with RGBA bytes. */
+export async function decodeImage(bytes) {
+  const image = await loadImage(Buffer.from(bytes));
+  const { width, height } = image;
+  const context = createCanvas(width, height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  return { width, height, data: context.getImageData(0, 0, width, height).data };
 }
 
 /** Returns the pixels that the screen shows where `locator` is, whatever covers it. */
-export async function capturePixels(locator) {
-  const page = locator.page();
-  return decodeImage(page, await page.screenshot({ clip: await locator.boundingBox() }));
+export async function capturePixels(locator, inset = 0) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const clip = { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
+  return decodeImage(await locator.page().screenshot({ clip }));
 }
 
 /** Returns the RGB colour at a position given as fractions of the width and height. */
@@ -30,15 +24,24 @@ export function getColor({ width, height, data }, x = 0.5, y = 0.5) {
   return [...data.subarray(offset, offset + 3)];
 }
 
-export function isSimilarColor(color, expectedColor) {
-  return color.every((value, index) => Math.abs(value - expectedColor[index]) <= COLOR_TOLERANCE);
-}
-
-/** Returns the fraction of the pixels that have about `color`. */
-export function measureColorShare({ data }, color) {
+/** Returns the fraction of the pixels that have about the RGB `color`. */
+export function measureColorShare({ data }, [red, green, blue]) {
+  const { abs, max } = Math;
   let matchCount = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
-    if (isSimilarColor([data[offset], data[offset + 1], data[offset + 2]], color)) matchCount += 1;
+    const distance = max(
+      abs(data[offset] - red),
+      abs(data[offset + 1] - green),
+      abs(data[offset + 2] - blue),
+    );
+    if (distance <= COLOR_TOLERANCE) matchCount += 1;
   }
   return matchCount / (data.length / 4);
+}
+
+/** Returns whether `pixels` show the result of `createSidewaysJpeg` the right way up. */
+export function isUpright(pixels) {
+  const [topRed] = getColor(pixels, 0.75, 0.25);
+  const [, , bottomBlue] = getColor(pixels, 0.25, 0.75);
+  return topRed > 200 && bottomBlue > 200 && pixels.height > pixels.width;
 }
