@@ -6,7 +6,9 @@ import { buildDocumentFields } from './recordFields';
 /** Presses the control with the accessible `name`, once it is there. */
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function typeText(label, text) {

@@ -12,6 +12,9 @@ import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import FactCell from './FactCell';
 
+// The header may truncate a longer title.
+const MAX_HEADER_TITLE_LENGTH = 28;
+
 /** The number, type, dates and notes. A recipient is not shown a folder. */
 export default function DocumentFacts({ document }) {
   const { t } = useTranslation();
@@ -24,6 +27,14 @@ export default function DocumentFacts({ document }) {
 
   return (
     <Card>
+      {document.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <>
+          <View style={styles.row}>
+            <FactCell label={t('documents.fields.title')} value={document.title} />
+          </View>
+          <Divider />
+        </>
+      )}
       <View style={styles.row}>
         <FactCell label={t('documents.fields.number')} value={docNumber}>
           {Boolean(docNumber) && (

@@ -53,7 +53,7 @@ export default function DocumentFields({
       <ControlledTextField
         control={control}
         name="title"
-        label={t('documents.form.title')}
+        label={t('documents.fields.title')}
         hint={t('common.required')}
         placeholder={t('documents.form.titlePlaceholder')}
         returnKeyType="done"

@@ -5,7 +5,7 @@ import { countDocumentsByFolder, isSystemFolderId } from '../../domain/folders';
 import { useLoadState } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
-import SectionHeader from '../common/SectionHeader';
+import Text from '../common/Text';
 import ActiveFilters from './ActiveFilters';
 import DocumentListNotice from './DocumentListNotice';
 import FolderChips from './FolderChips';
@@ -43,30 +43,32 @@ export default function DocumentListHeader({
         />
       )}
       <ActiveFilters search={search} folderNames={folderNames} />
-      {isCustomFolder && (
-        <Button
-          isSmall
-          variant="text"
-          icon="create-outline"
-          label={t('documents.folders.edit')}
-          onPress={() => onEditFolder(selectedFolderId)}
-          style={styles.editButton}
-        />
-      )}
-      {isNarrowed && isLoaded && results.length > 0 && (
-        <View aria-live="polite">
-          <SectionHeader title={t('documents.count', { count: results.length })} />
+      {isLoaded && (isCustomFolder || (isNarrowed && results.length > 0)) && (
+        <View aria-live="polite" style={styles.summary}>
+          <Text variant="overline" color="textSecondary" style={styles.count}>
+            {t('documents.count', { count: results.length })}
+          </Text>
+          {isCustomFolder && (
+            <Button
+              isSmall
+              variant="text"
+              icon="create-outline"
+              label={t('documents.folders.edit')}
+              onPress={() => onEditFolder(selectedFolderId)}
+              style={styles.editButton}
+            />
+          )}
         </View>
       )}
+      {/* The gap before this view separates the header from the rows, unless it is empty. */}
+      <View />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.sectionGap,
-    paddingHorizontal: spacing.screenGutter,
-    paddingBottom: spacing.sectionGap,
-  },
-  editButton: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+  header: { gap: spacing.sectionGap, paddingHorizontal: spacing.screenGutter },
+  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  count: { flex: 1 },
+  editButton: { marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
 });

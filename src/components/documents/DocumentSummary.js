@@ -13,19 +13,14 @@ import ExpiryBadge from './ExpiryBadge';
 /** The preview of the file, with its validity, tags and availability beneath it. */
 export default function DocumentSummary({ document }) {
   const { t } = useTranslation();
+  const tagsText = formatTags(document.tags ?? []);
   const openViewer = () => router.push(`/document/viewer?id=${document.id}`);
 
   return (
-    <View>
+    <View style={styles.summary}>
       <DocumentPreview document={document} onPress={openViewer} />
       <View style={styles.row}>
-        <View style={styles.labels}>
-          <ExpiryBadge expiryDate={document.expiryDate} isValidShown />
-          {document.tags?.length > 0 && (
-            <Text variant="bodySmall" color="accent" style={styles.tags}>
-              {formatTags(document.tags)}
-            </Text>
-          )}
+        <View style={styles.fileState}>
           <FileStateLabel document={document} variant="inline" />
         </View>
         <Touchable onPress={openViewer} style={styles.fullScreenButton}>
@@ -33,33 +28,35 @@ export default function DocumentSummary({ document }) {
           <Text variant="label">{t('documents.actions.fullScreen')}</Text>
         </Touchable>
       </View>
+      {Boolean(document.expiryDate || tagsText) && (
+        <View style={styles.labels}>
+          <ExpiryBadge expiryDate={document.expiryDate} isValidShown />
+          <Text variant="bodySmall" color="accent" style={styles.tags}>
+            {tagsText}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    marginBottom: -spacing.xs,
-  },
+  summary: { marginBottom: -spacing.sectionGap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fileState: { flex: 1, paddingLeft: spacing.xs },
   labels: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sectionGap,
   },
-  tags: { flexShrink: 1 },
+  tags: { flexShrink: 1, paddingHorizontal: spacing.xs },
   fullScreenButton: {
     minHeight: sizes.minTouchTargetSize,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.chipGap,
-    marginTop: 2,
     paddingHorizontal: spacing.xs,
   },
 });

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   text: {
     flex: 1,
+    alignSelf: 'flex-start',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm + 1,

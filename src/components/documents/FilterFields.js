@@ -5,7 +5,9 @@ import { EXPIRING_WINDOW_DAYS, EXPIRY_STATUSES } from '../../domain/expiry';
 import { DOCUMENT_TYPES } from '../../domain/schemas/document';
 import { collectTags } from '../../domain/tags';
 import { useFilterLabel } from '../../hooks/documents/useFilterLabel';
+import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
 import { useRecords } from '../../hooks/useRecords';
+import { spacing } from '../../theme';
 import ChipRow from '../common/ChipRow';
 import Field from '../common/Field';
 import { DOCUMENT_TYPE_STYLES, EXPIRY_STATUS_STYLES } from './documentTypes';
@@ -19,12 +21,13 @@ export default function FilterFields({ search, folderNames }) {
   const { t } = useTranslation();
   const documents = useRecords('document');
   const frequentTags = useMemo(() => collectTags(documents).slice(0, MAX_TAG_COUNT), [documents]);
+  const isCompact = useIsRowStacked();
   const getFilterLabel = useFilterLabel(folderNames);
 
   const groups = [
     {
       name: 'types',
-      columns: COLUMN_COUNT,
+      columns: isCompact ? 2 : COLUMN_COUNT,
       options: DOCUMENT_TYPES.map((value) => ({ value, icon: DOCUMENT_TYPE_STYLES[value].icon })),
     },
     { name: 'tags', options: union(frequentTags, search.filters.tags).map((value) => ({ value })) },
@@ -35,10 +38,12 @@ export default function FilterFields({ search, folderNames }) {
     },
     {
       name: 'expiryStatuses',
+      columns: isCompact ? 2 : EXPIRY_STATUSES.length,
       hint: t('documents.filter.expiryHint', { count: EXPIRING_WINDOW_DAYS }),
       options: EXPIRY_STATUSES.map((value) => ({
         value,
         icon: 'ellipse',
+        iconSize: spacing.sm,
         iconColor: EXPIRY_STATUS_STYLES[value]?.tone ?? 'outline',
       })),
     },

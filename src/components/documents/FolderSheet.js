@@ -29,7 +29,7 @@ export default function FolderSheet({ isOpen, folderId = null, folderNames, onSa
   return (
     <>
       <Sheet
-        isOpen={isOpen}
+        isOpen={isOpen && !isConfirming}
         onClose={onClose}
         title={t(folderId === null ? 'documents.folders.add' : 'documents.folders.edit')}
       >

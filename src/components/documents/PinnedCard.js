@@ -3,9 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { removeSeparators } from '../../domain/searchText';
+import { countDaysBetween } from '../../domain/time';
 import { useExpiryLabel } from '../../hooks/documents/useExpiryLabel';
 import { useLinkedOccurrences } from '../../hooks/documents/useLinkedOccurrences';
 import { useFormat } from '../../hooks/useFormat';
+import { useCurrentDate } from '../../hooks/useNow';
 import { radii, sizes, spacing } from '../../theme';
 import GradientCard from '../common/GradientCard';
 import Icon from '../common/Icon';
@@ -15,10 +17,12 @@ import FileStateLabel from '../files/FileStateLabel';
 import { DOCUMENT_TYPE_STYLES } from './documentTypes';
 
 const VISIBLE_NUMBER_LENGTH = 4;
+const EVENT_HORIZON_DAYS = 7;
 
 function PinnedCard({ document, onShowActions }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const currentDate = useCurrentDate();
   const { fontScale } = useWindowDimensions();
   const expiry = useExpiryLabel(document.expiryDate);
   const nextEvent = useLinkedOccurrences(document.id).find(({ item }) => item.kind === 'event');
@@ -28,7 +32,7 @@ function PinnedCard({ document, onShowActions }) {
     if (expiry.status === 'expired') {
       return expiry.label;
     }
-    if (nextEvent) {
+    if (nextEvent && countDaysBetween(currentDate, nextEvent.occurrence) <= EVENT_HORIZON_DAYS) {
       return format.formatDateTime(nextEvent.occurrence);
     }
     if (document.docNumber) {
@@ -41,7 +45,6 @@ function PinnedCard({ document, onShowActions }) {
   // Without an aria-label, screen readers also announce the file state inside the card.
   return (
     <Touchable
-      testID={`pinned-card-${document.id}`}
       accessibilityHint={t('documents.pinned.hint')}
       onPress={() => router.push(`/document/viewer?id=${document.id}`)}
       onLongPress={() => onShowActions(document)}

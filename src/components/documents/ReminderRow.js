@@ -15,7 +15,11 @@ export default function ReminderRow({ document, onPress }) {
         icon: 'notifications-off-outline',
         tone: 'neutral',
         title: t('documents.detail.reminderNone'),
-        subtitle: t('documents.detail.reminderNoneHint'),
+        subtitle: t(
+          document.expiryDate
+            ? 'documents.detail.reminderNoneHint'
+            : 'documents.detail.reminderNoDateHint',
+        ),
       };
     }
     if (reminder.isPast) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LINK_EXPIRY_DAYS } from '../../domain/schemas/sharing';
 import { useRequestId } from '../../hooks/sharing/useRequestId';
@@ -17,10 +17,19 @@ export default function PublicSharing({ document, links, isDisabled }) {
   const { t } = useTranslation();
   const [expiresInDays, setExpiresInDays] = useState(DEFAULT_EXPIRY_DAYS);
   const { getRequestId, resetRequestId } = useRequestId();
-  const { mutate, error, isPending } = useCreateLink(document);
+  const { mutate, reset, variables, error, isPending } = useCreateLink(document);
+
+  // After a lost response the link still appears in `links`, which completes the request.
+  const isCreated = !isPending && links.some(({ id }) => id === variables?.linkId);
+  useEffect(() => {
+    if (isCreated) {
+      resetRequestId();
+      reset();
+    }
+  }, [isCreated, resetRequestId, reset]);
 
   function createLink() {
-    mutate({ linkId: getRequestId(expiresInDays), expiresInDays }, { onSuccess: resetRequestId });
+    mutate({ linkId: getRequestId(expiresInDays), expiresInDays });
   }
 
   return (

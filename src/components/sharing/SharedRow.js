@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useExpiryLabel } from '../../hooks/documents/useExpiryLabel';
 import { useTransferBadge } from '../../hooks/documents/useTransferBadge';
 import { useFormat } from '../../hooks/useFormat';
+import { useCurrentDate } from '../../hooks/useNow';
 import DocumentRowFrame from '../documents/DocumentRowFrame';
 import { EXPIRY_STATUS_STYLES } from '../documents/documentTypes';
 import { PERMISSION_STYLES } from './permissions';
@@ -10,6 +11,7 @@ import { PERMISSION_STYLES } from './permissions';
 function SharedRow({ document, ...frameProps }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const currentDate = useCurrentDate();
   const expiry = useExpiryLabel(document.expiryDate);
   const transferBadge = useTransferBadge(document);
   const { permission, commentCount, expiryDate, updatedAt } = document;
@@ -22,9 +24,15 @@ function SharedRow({ document, ...frameProps }) {
     if (commentCount > 0) {
       return t('sharing.commentCount', { count: commentCount });
     }
-    return expiryDate
-      ? t('sharing.expires', { date: format.formatCompactDate(expiryDate) })
-      : format.formatInstantDate(updatedAt);
+    if (!expiryDate) {
+      return format.formatInstantDate(updatedAt);
+    }
+    // A full date does not fit beside the badge, and a later year says enough.
+    const expiryYear = expiryDate.slice(0, 4);
+    const date = currentDate.startsWith(expiryYear)
+      ? format.formatCompactDate(expiryDate)
+      : expiryYear;
+    return t('sharing.expires', { date });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useServices } from '../useServices';
 
 /**
@@ -16,9 +16,9 @@ export function useRequestId() {
     return requestRef.current.id;
   }
 
-  function resetRequestId() {
+  const resetRequestId = useCallback(() => {
     requestRef.current = null;
-  }
+  }, []);
 
   return { getRequestId, resetRequestId };
 }

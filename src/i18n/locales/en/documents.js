@@ -32,8 +32,8 @@ export default {
     maskedNumber: '•••• {{lastCharacters}}',
     added: 'Pinned. It will be kept on this phone.',
     removed: 'Unpinned',
-    hintTitle: 'Keep it one tap away.',
-    hintMessage: 'Press and hold a document to pin it here, ready offline.',
+    hintTitle: 'Keep it one tap away',
+    hintMessage: 'Press and hold a document to pin it here.',
   },
   actions: {
     details: 'Details',
@@ -43,7 +43,7 @@ export default {
   empty: {
     title: 'No documents yet',
     message: 'Start with your passport. We’ll keep it close and remind you before it expires.',
-    unavailableTitle: 'Your documents aren’t here yet',
+    unavailableTitle: 'Waiting to sync',
     unavailableMessage: 'You can already add one. It’s kept on this phone and uploads later.',
     folderTitle: 'Nothing in {{name}} yet',
     folderMessage: 'Add a document here, or move one in with Edit.',
@@ -54,9 +54,9 @@ export default {
     action: 'Clear search and filters',
   },
   sync: {
-    offlineTitle: 'You’re offline.',
-    firstSyncOfflineMessage: 'Documents saved on your other phones will appear once you reconnect.',
-    failedTitle: 'Couldn’t sync.',
+    offlineTitle: 'You’re offline',
+    firstSyncOfflineMessage: 'Your saved documents will appear once you reconnect.',
+    failedTitle: 'Couldn’t sync',
   },
   filter: {
     title: 'Filter',
@@ -93,8 +93,7 @@ export default {
   form: {
     editTitle: 'Edit document',
     save: 'Save document',
-    saveFailed: 'Couldn’t save.',
-    title: 'Title',
+    saveFailed: 'Couldn’t save',
     titlePlaceholder: 'For example, Work visa',
     reminder: 'Remind me before it expires',
     reminderNeedsDate: 'Set an expiry date to get this reminder.',
@@ -111,6 +110,7 @@ export default {
     notesPlaceholder: 'Where the original is, how to renew it…',
   },
   fields: {
+    title: 'Title',
     number: 'Number',
     type: 'Type',
     typeAndFolder: 'Type and folder',
@@ -128,6 +128,7 @@ export default {
     reminderDetails: '{{offset}} before · {{style}}',
     reminderNone: 'No reminder',
     reminderNoneHint: 'Add one to renew in good time',
+    reminderNoDateHint: 'Add an expiry date to get one',
     reminderPast: 'No reminder coming',
     reminderPastHint: 'That time has passed ({{date}})',
     linkedItems: 'Linked tasks and events',
