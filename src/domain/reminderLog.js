@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import { DAY_MS, HOUR_MS } from './time';
 
 // The log holds this device's Reminder records. A record's `id` is also its notification's id, and
@@ -19,15 +18,11 @@ const DOCUMENT_RETENTION_MS = 200 * DAY_MS;
 /** Longer than any zone change can move a reminder. */
 const FIRED_ITEM_RETENTION_MS = 3 * DAY_MS;
 
-const RECORD_FIELDS = ['id', 'kind', 'sourceType', 'sourceId', 'occurrence', 'offsetMin'];
-
 /** Returns the log record of a planned reminder or a notification. */
 export function createLogRecord(reminder, state) {
-  return {
-    ...pick(reminder, RECORD_FIELDS),
-    fireAt: new Date(reminder.fireAt).toISOString(),
-    state,
-  };
+  const { id, kind, sourceType, sourceId, occurrence, offsetMin = null } = reminder;
+  const fireAt = new Date(reminder.fireAt).toISOString();
+  return { id, kind, sourceType, sourceId, occurrence, offsetMin, fireAt, state };
 }
 
 /** Returns the epoch milliseconds of `record.fireAt`. */

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
-import memoize from 'lodash/memoize';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -16,6 +15,17 @@ export const DAY_MS = 24 * HOUR_MS;
 // Zones change their offset at most once a day, and only on a quarter hour of UTC.
 const TRANSITION_STEP_MS = 15 * MINUTE_MS;
 
+// lodash's memoize stores numeric keys as object properties, which is several times slower.
+function memoize(computeValue) {
+  const values = new Map();
+  return (key) => {
+    if (!values.has(key)) {
+      values.set(key, computeValue(key));
+    }
+    return values.get(key);
+  };
+}
+
 /** Returns the date of a date or wall clock. */
 export function getDatePart(wallClock) {
   return wallClock.slice(0, 10);
@@ -26,9 +36,14 @@ export function getTimePart(wallClock) {
   return wallClock.slice(11, 16);
 }
 
+// Records share few distinct dates, and parsing and formatting dominate the cost of planning.
+const parseDate = memoize((date) => Date.parse(`${date}T00:00:00Z`));
+const formatDate = memoize((dayIndex) => getDatePart(new Date(dayIndex * DAY_MS).toISOString()));
+
 /** Returns the epoch milliseconds at which UTC shows `wallClock`. A date means its midnight. */
 export function parseAsUtc(wallClock) {
-  return Date.parse(`${getDatePart(wallClock)}T${getTimePart(wallClock) || '00:00'}:00Z`);
+  const timeMs = wallClock.slice(11, 13) * HOUR_MS + wallClock.slice(14, 16) * MINUTE_MS;
+  return parseDate(getDatePart(wallClock)) + timeMs;
 }
 
 /** Returns the UTC wall clock at `epochMs`. */
@@ -38,7 +53,7 @@ export function formatAsUtc(epochMs) {
 
 /** Adds `count` calendar days to a date or wall clock and keeps its format. */
 export function addDays(date, count) {
-  return formatAsUtc(parseAsUtc(date) + count * DAY_MS).slice(0, date.length);
+  return formatDate(parseDate(getDatePart(date)) / DAY_MS + count) + date.slice(10);
 }
 
 /** Adds `count` months to a date or wall clock, clamping the day in shorter months. */
@@ -53,7 +68,7 @@ export function addMonths(date, count) {
 
 /** Returns the calendar days from `from` to `to`, ignoring times of day. */
 export function countDaysBetween(from, to) {
-  return (parseAsUtc(getDatePart(to)) - parseAsUtc(getDatePart(from))) / DAY_MS;
+  return (parseDate(getDatePart(to)) - parseDate(getDatePart(from))) / DAY_MS;
 }
 
 function readUtcOffsetMs(epochMs, zone) {
@@ -61,16 +76,17 @@ function readUtcOffsetMs(epochMs, zone) {
 }
 
 // Every dayjs zone conversion calls Intl, which Hermes implements over a slow native bridge.
-const getCachedOffsetMs = memoize(readUtcOffsetMs, (epochMs, zone) => `${epochMs}${zone}`);
+const getOffsetReader = memoize((zone) => memoize((epochMs) => readUtcOffsetMs(epochMs, zone)));
 
 /** Returns how far the wall clock of `zone` is ahead of UTC at `epochMs`. */
 export function getUtcOffsetMs(epochMs, zone) {
+  const readOffsetMs = getOffsetReader(zone);
   const dayStartMs = Math.floor(epochMs / DAY_MS) * DAY_MS;
-  const offsetMs = getCachedOffsetMs(dayStartMs, zone);
-  if (offsetMs === getCachedOffsetMs(dayStartMs + DAY_MS, zone)) {
+  const offsetMs = readOffsetMs(dayStartMs);
+  if (offsetMs === readOffsetMs(dayStartMs + DAY_MS)) {
     return offsetMs;
   }
-  return getCachedOffsetMs(Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS, zone);
+  return readOffsetMs(Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS);
 }
 
 /** Returns the wall clock of `zone` at `epochMs`. */

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortedIndex from 'lodash/sortedIndex';
 import {
   getDueOccurrence,
   getFollowingOccurrence,
@@ -22,13 +22,18 @@ export function getReminderSortKey({ fireAt, id }) {
 /** Returns a collector of the `maxCount` soonest reminders that are still to be delivered. */
 function createCollector({ maxCount, nowMs, deliveredIds }) {
   const reminders = [];
+  const sortKeys = [];
   const getCutoffMs = () => reminders[maxCount - 1]?.fireAt ?? Infinity;
 
   function add(reminder) {
     const { id, fireAt } = reminder;
     if (fireAt > nowMs && fireAt <= getCutoffMs() && !deliveredIds.has(id)) {
-      reminders.splice(sortedIndexBy(reminders, reminder, getReminderSortKey), 0, reminder);
-      reminders.length = Math.min(reminders.length, maxCount);
+      const sortKey = getReminderSortKey(reminder);
+      const index = sortedIndex(sortKeys, sortKey);
+      sortKeys.splice(index, 0, sortKey);
+      reminders.splice(index, 0, reminder);
+      sortKeys.splice(maxCount);
+      reminders.splice(maxCount);
     }
   }
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCheckFix } from '../../hooks/reminders/useCheckFix';
 import { useReminderChecks } from '../../hooks/reminders/useReminderChecks';
 import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
+import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -36,6 +38,7 @@ export default function CheckList() {
               label={action}
               aria-label={t('reminders.status.fixLabel', { action, title })}
               onPress={() => fixCheck(name)}
+              style={styles.fix}
             />
           )
         }
@@ -53,3 +56,7 @@ export default function CheckList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fix: { minWidth: 72, marginRight: spacing.chipGap },
+});

@@ -7,23 +7,21 @@ import Divider from '../common/Divider';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-const TIME_COLUMN_WIDTH = 64;
-
 /** One reminder, which opens its item or document. `dateText` is omitted under a dated header. */
-export default function ReminderRow({ reminder, timeText, dateText, hasDivider }) {
+export default function ReminderRow({ reminder, timeText, dateText, timeWidth, hasDivider }) {
   const { t } = useTranslation();
   const { title, sourceType, sourceId, channel, kind } = reminder;
   const gentleKey =
     channel === 'quiet' ? 'reminders.status.silent' : 'common.reminderStyles.gentle.label';
   return (
     <View>
-      {hasDivider && <Divider inset={spacing.lg + TIME_COLUMN_WIDTH + spacing.sm} />}
+      {hasDivider && <Divider inset={spacing.lg + timeWidth + spacing.sm} />}
       <Touchable
         feedback="highlight"
         style={styles.row}
         onPress={() => router.push(`/${sourceType}/${sourceId}`)}
       >
-        <View style={styles.time}>
+        <View style={[styles.time, { minWidth: timeWidth }]}>
           <Text variant="bodyStrong">{timeText}</Text>
           {dateText && (
             <Text variant="caption" color="textSecondary">
@@ -62,7 +60,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.rowPadding,
     paddingVertical: spacing.chipGap,
   },
-  time: { minWidth: TIME_COLUMN_WIDTH, maxWidth: '40%' },
+  time: { maxWidth: '40%' },
   title: { flex: 1 },
   style: { paddingHorizontal: spacing.sm },
 });

@@ -31,7 +31,11 @@ function useSummaryTexts() {
       message: t('reminders.status.emptyMessage'),
     };
   }
-  const date = formatCompactDate(getLocalDate(scheduledThroughMs, timeZone));
+  // No-break spaces keep the date on one line.
+  const date = formatCompactDate(getLocalDate(scheduledThroughMs, timeZone)).replace(
+    / /g,
+    '\u00a0',
+  );
   return {
     overline,
     title: t('reminders.status.scheduledThrough', { date }),

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-const { AndroidImportance, AndroidNotificationVisibility, SchedulableTriggerInputTypes } =
-  Notifications;
+const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
 /**
  * Android channels cannot be changed once created, so other options need a new version in the id.
@@ -19,7 +18,6 @@ export const CHANNELS = {
       importance: AndroidImportance.HIGH,
       enableVibrate: true,
       vibrationPattern: [0, 400, 200, 400, 200, 400],
-      lockscreenVisibility: AndroidNotificationVisibility.PRIVATE,
     },
   },
 };

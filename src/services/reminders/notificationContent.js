@@ -1,5 +1,4 @@
 import escapeRegExp from 'lodash/escapeRegExp';
-import isEqual from 'lodash/isEqual';
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
 import { NOTIFICATION_CATEGORIES, SNOOZE_MINUTES } from '../../domain/reminders';
@@ -139,11 +138,22 @@ export function createNotificationBuilder({ recordStore, locale }) {
   function buildResult(entry, sharedContext) {
     const source = entry.sourceId && recordStore.getRecord(entry.sourceType, entry.sourceId);
     const linkedDocument = recordStore.getRecord('document', source?.linkedDocumentId);
-    const inputs = [entry, { ...sharedContext, source, linkedDocument }];
+    const { timeZone, formatSettings } = sharedContext;
+    const { fireAt, hasSound } = entry;
+    const inputs = [
+      fireAt,
+      hasSound,
+      source,
+      linkedDocument,
+      timeZone,
+      ...Object.values(formatSettings),
+    ];
     const previousResult = resultsById.get(entry.id);
-    return isEqual(previousResult?.inputs, inputs)
-      ? previousResult
-      : { inputs, notification: buildNotification(...inputs) };
+    if (previousResult?.inputs.every((input, index) => input === inputs[index])) {
+      return previousResult;
+    }
+    const notification = buildNotification(entry, { ...sharedContext, source, linkedDocument });
+    return { inputs, notification };
   }
 
   return function buildNotifications(plan, timeZone) {

@@ -46,11 +46,11 @@ export function createReminders(context, { store, scheduler, deliveryStatus }) {
   }
 
   function handleChange() {
-    // Timers do not run while the app is suspended.
+    // In the background timers do not run, and the permission may have changed unnoticed.
     if (appState.getState() === 'active') {
       startTimer(PLANNING_DELAY_MS);
     } else {
-      run({ readsSystemState: false });
+      reconcile();
     }
   }
 

@@ -100,6 +100,10 @@ export function createScheduler(context, { store, deliveryStatus }) {
       pendingNotifications: sortBy(pendingNotifications, 'fireAt'),
       missedReminders: sortBy(listMissedReminders(nextLog), 'fireAt'),
     });
+    // A reminder that was presented at once has freed its slot in the plan.
+    if (outcome.presentedNotifications.some(({ sourceId }) => sourceId)) {
+      await applyPlan(false);
+    }
   }
 
   async function runWhenLoaded(task) {

@@ -39,7 +39,7 @@ export default {
   channels: {
     gentle: { name: 'Gentle reminders', description: 'A nudge, outside quiet hours' },
     quiet: {
-      name: 'Quiet hours',
+      name: 'Reminders in quiet hours',
       description: 'Gentle reminders during quiet hours, without sound',
     },
     urgent: { name: 'Urgent reminders', description: 'An alert with sound, even in quiet hours' },
@@ -65,12 +65,12 @@ export default {
     count_zero: 'No reminders on this phone',
     scheduledThrough: 'Scheduled through {{date}}',
     offline: 'They arrive even when you’re offline.',
-    limited: 'They arrive offline. Each time you open Valise, later ones are added.',
+    limited: 'Opening Valise adds the later ones.',
     emptyTitle: 'Nothing scheduled',
-    emptyMessage: 'Add a reminder to a task, an event or a document.',
+    emptyMessage: 'Add one to a task, event or document.',
     offOverline: 'Needs your attention',
     offTitle: 'Reminders can’t reach you',
-    offMessage: 'Allow notifications and they’re all scheduled at once.',
+    offMessage: 'Allow notifications to schedule them all.',
     checks: 'Checks',
     attention_zero: 'All good',
     attention_one: '{{count}} needs your attention',
@@ -93,7 +93,7 @@ export default {
     },
     channels: {
       passing: { title: 'Gentle and urgent', message: 'Both are turned on' },
-      failing: { title: 'Some reminders are off', message: 'Turned off: {{channels}}' },
+      failing: { title: 'Some are turned off', message: '{{channels}}' },
       action: 'Fix',
     },
     banners: {
