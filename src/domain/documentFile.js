@@ -1,23 +1,15 @@
-import pick from 'lodash/pick';
 import { isSharedDocument } from './documentList';
-
-const FILE_FIELDS = [
-  'fileKey',
-  'mimeType',
-  'sizeBytes',
-  'sha256',
-  'previewKey',
-  'thumbnailKey',
-  'pageCount',
-];
 
 /**
  * Returns the file that this device shows for an own or shared `document`, or null when it has
  * none yet. A file that is waiting for upload takes precedence over the server's.
  */
 export function getDisplayedFile(document) {
-  const source = document.local?.upload ?? document;
-  return source.fileKey ? pick(source, FILE_FIELDS) : null;
+  const { fileKey, mimeType, sizeBytes, sha256, previewKey, thumbnailKey, pageCount } =
+    document.local?.upload ?? document;
+  return fileKey
+    ? { fileKey, mimeType, sizeBytes, sha256, previewKey, thumbnailKey, pageCount }
+    : null;
 }
 
 /** Returns 'uploading', 'failed' or 'ready'. A failure is known only to the uploading device. */

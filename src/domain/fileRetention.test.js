@@ -10,7 +10,7 @@ function isRequired(document, item) {
 
 test.each([
   ['a pinned document', { pinnedAt: '2027-01-01T00:00:00.000Z' }, true],
-  ['a pinned shared document', { permission: 'view', local: { pinnedAt: '2027' } }, true],
+  ['a pinned shared document', { documentId: 'visa', local: { pinnedAt: '2027' } }, true],
   ['a document that waits for upload', { local: { upload: {} } }, true],
   ['any other document', {}, false],
 ])('decides whether %s is required', (_name, document, expected) => {

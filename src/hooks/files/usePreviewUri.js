@@ -9,12 +9,13 @@ import { useIsFileCached } from './useIsFileCached';
 export function usePreviewUri(document) {
   const { files, errorReporter } = useServices();
   const isOnline = useIsOnline();
-  const previewKey = getDisplayedFile(document)?.previewKey;
-  const isCached = useIsFileCached(previewKey);
+  const { fileKey, previewKey } = getDisplayedFile(document) ?? {};
+  const isPreviewCached = useIsFileCached(previewKey);
+  const isFileCached = useIsFileCached(fileKey);
   const [preview, setPreview] = useState(null);
   const readPreviewUri = useEffectEvent(() => files.readPreviewUri(document));
 
-  // A reconnect or a background download can make a missing preview available.
+  // A reconnect or a successful download is the moment to try a missing preview again.
   useEffect(() => {
     let isCurrent = true;
     readPreviewUri().then(
@@ -24,7 +25,7 @@ export function usePreviewUri(document) {
     return () => {
       isCurrent = false;
     };
-  }, [errorReporter, previewKey, isOnline, isCached]);
+  }, [errorReporter, previewKey, isOnline, isPreviewCached, isFileCached]);
 
   const isCurrentPreview = preview !== null && preview.previewKey === previewKey;
   return isCurrentPreview ? preview.uri : files.getLoadedImageUri(previewKey);

@@ -6,10 +6,12 @@ import { getDisplayedFile, getRecordReference, listFileKeys } from '../../domain
 import { listRequiredDocuments, selectEvictions } from '../../domain/fileRetention';
 import { FILE_CACHE_BUDGET_BYTES } from '../../domain/limits';
 import { getLocalDate } from '../../domain/time';
+import { reportUnexpectedError } from './reportUnexpectedError';
 import { isStagedKey, isStagedKeyExpired } from './stagedKeys';
 
 /** Removes files that nothing refers to and evicts the optional ones that exceed the budget. */
-export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory, clock }) {
+export function createCacheCleaner(context) {
+  const { user, recordStore, fileCache, cacheHistory, clock, errorReporter } = context;
   const runExclusively = pLimit(1);
   // Keys of downloads in progress, and of uploads that no record refers to yet.
   const reservedKeys = new Set();
@@ -94,7 +96,10 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
     cacheHistory.removeOtherEntries(new Set(groups.map(({ id }) => id)));
   }
 
-  /** Removes unreferenced files, then evicts until the optional ones fit `budgetBytes`. */
+  /**
+   * Removes unreferenced files, then evicts until the optional ones fit `budgetBytes`. Resolves with
+   * `hasDeferredRemoval`: whether files remain of a record that is being deleted or is unreadable.
+   */
   function cleanCache(budgetBytes = FILE_CACHE_BUDGET_BYTES) {
     return runExclusively(async () => {
       const { unreferenced, groups } = await classifyEntries();
@@ -104,6 +109,7 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
         await fileCache.removeFile(fileKey);
       }
       await cacheHistory.save();
+      return { hasDeferredRemoval: groups.some(({ document }) => !document) };
     });
   }
 
@@ -123,7 +129,8 @@ export function createCacheCleaner({ user, recordStore, fileCache, cacheHistory,
       if (error.code !== 'storage-full') {
         throw error;
       }
-      await cleanCache(0);
+      // The history may not fit on the disk either, which must not prevent the second attempt.
+      await cleanCache(0).catch((cleanError) => reportUnexpectedError(errorReporter, cleanError));
       return write();
     }
   }

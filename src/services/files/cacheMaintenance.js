@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
 import { subscribeToResume } from '../subscribeToResume';
@@ -6,16 +7,34 @@ import { reportUnexpectedError } from './reportUnexpectedError';
 
 const MAINTENANCE_DELAY_MS = 500;
 
+const listLinkedItems = (items) => [...items.values()].filter((item) => item.linkedDocumentId);
+
+/** A pass visits every cached file, so notes and unlinked items must not start one. */
+function affectsCache(records, previousRecords) {
+  return (
+    records.document !== previousRecords.document ||
+    records.sharedDocument !== previousRecords.sharedDocument ||
+    (records.item !== previousRecords.item &&
+      !shallow(listLinkedItems(records.item), listLinkedItems(previousRecords.item)))
+  );
+}
+
 /** Keeps the cache in step with the records: downloads the required files and cleans the rest. */
 export function createCacheMaintenance(context) {
-  const { recordStore, network, errorReporter, cacheHistory, cacheCleaner, downloader } = context;
+  const { recordStore, network, errorReporter, fileCache, cacheHistory, cacheCleaner, downloader } =
+    context;
   const runDownloadPass = pLimit(1);
   let queuedPass = null;
   let timer = null;
   let unsubscribers = [];
   let isStopped = false;
+  // Whether the next successful sync can unblock a download or a removal.
+  let isWaitingForSync = false;
 
-  const handleError = (error) => reportUnexpectedError(errorReporter, error);
+  function handleError(error) {
+    isWaitingForSync = true;
+    reportUnexpectedError(errorReporter, error);
+  }
 
   /** Returns the documents with a cached file that has been replaced on the server. */
   function listSupersededDocuments() {
@@ -27,41 +46,55 @@ export function createCacheMaintenance(context) {
       });
   }
 
-  async function downloadRequiredFiles(isRetry) {
-    await cacheHistory.load();
+  function canRetry(fileKey) {
+    const error = downloader.store.getState().downloads[fileKey]?.error;
+    return !error || isTransientError(error);
+  }
+
+  /** Returns [{ key, download }]. Previews already show the first page, so they all come first. */
+  function listDownloads(isRetry) {
     const files = [...cacheCleaner.getRequiredDocuments(), ...listSupersededDocuments()]
       .filter((document) => !document.local.upload)
       .map(getDisplayedFile)
       .filter(Boolean);
     const imageKeys = files.flatMap((file) => [file.previewKey, file.thumbnailKey]).filter(Boolean);
-    // Previews are small and already show the first page, so every one precedes the full files.
-    const tasks = [
-      ...imageKeys.map((imageKey) => () => downloader.downloadImage(imageKey)),
+    return [
+      ...imageKeys.map((key) => ({ key, download: () => downloader.downloadImage(key) })),
       ...files
-        .filter(({ fileKey }) => {
-          const error = downloader.store.getState().downloads[fileKey]?.error;
-          return isRetry || !error || isTransientError(error);
-        })
-        .map((file) => () => downloader.downloadFile(file)),
+        .filter(({ fileKey }) => isRetry || canRetry(fileKey))
+        .map((file) => ({ key: file.fileKey, download: () => downloader.downloadFile(file) })),
     ];
-    for (const task of tasks) {
-      if (isStopped || !network.isOnline()) {
-        return;
+  }
+
+  async function cleanCache() {
+    const { hasDeferredRemoval } = await cacheCleaner.cleanCache();
+    isWaitingForSync ||= hasDeferredRemoval;
+  }
+
+  async function downloadRequiredFiles(isRetry) {
+    await cacheHistory.load();
+    let attemptCount = 0;
+    for (const { key, download } of listDownloads(isRetry)) {
+      if (!isStopped && network.isOnline() && !(await fileCache.hasFile(key))) {
+        attemptCount += 1;
+        await download().catch(handleError);
       }
-      await task().catch(handleError);
+    }
+    if (attemptCount > 0) {
+      await cleanCache();
     }
   }
 
   /** Resolves when required files are downloaded and the cache is clean. Never rejects. */
   async function run({ isRetry = false } = {}) {
     await recordStore.waitUntilLoaded();
+    isWaitingForSync = false;
     // Revoked files go at once, even while a long download is in progress.
-    await cacheCleaner.cleanCache().catch(handleError);
+    await cleanCache().catch(handleError);
     if (!queuedPass || isRetry) {
-      queuedPass = runDownloadPass(async () => {
+      queuedPass = runDownloadPass(() => {
         queuedPass = null;
-        await downloadRequiredFiles(isRetry).catch(handleError);
-        await cacheCleaner.cleanCache().catch(handleError);
+        return downloadRequiredFiles(isRetry).catch(handleError);
       });
     }
     await queuedPass;
@@ -78,8 +111,14 @@ export function createCacheMaintenance(context) {
 
   function start() {
     unsubscribers = [
-      recordStore.state.subscribe(schedule),
-      context.sync.store.subscribe(schedule),
+      recordStore.state.subscribe((state, previousState) => {
+        if (affectsCache(state.records, previousState.records)) {
+          schedule();
+        }
+      }),
+      context.sync.store.subscribe(
+        ({ status }) => status === 'idle' && isWaitingForSync && schedule(),
+      ),
       subscribeToResume(context, () => run({ isRetry: true })),
     ];
     schedule();

@@ -67,6 +67,14 @@ describe('eager download', () => {
     expect(await waitUntil(() => account.isCached(document.fileKey))).toBe(true);
   });
 
+  test('is repeated after the next sync when it failed', async () => {
+    account.mediaStore.injectFault('fetchRange', { skipCount: 2 });
+    const { fileKey } = await account.receiveDocument({ pinnedAt: PINNED_AT });
+    await waitUntil(() => account.files.downloadStore.getState().downloads[fileKey]?.error);
+    await account.sync.run();
+    expect(await waitUntil(() => account.isCached(fileKey))).toBe(true);
+  });
+
   test('continues past a document that fails', async () => {
     const broken = await account.receiveDocument({ pinnedAt: PINNED_AT });
     const intact = await account.receiveDocument({ pinnedAt: PINNED_AT });
@@ -164,6 +172,18 @@ describe('removal', () => {
     await account.records.applyServerRecords('document', [tombstone]);
     await account.files.runMaintenance();
     expect(account.isCached(fileKey)).toBe(false);
+  });
+
+  test('follows the server’s acknowledgement of a deletion', async () => {
+    const { id, fileKey } = await receiveViewedDocument();
+    account.network.setOnline(false);
+    await account.records.deleteRecord('document', id);
+    await account.files.runMaintenance();
+    account.api.handlers.deleteDocument = ({ deviceId, mutationId }) => ({
+      record: { id, revision: 9, deletedAt: PINNED_AT, mutationIds: { [deviceId]: mutationId } },
+    });
+    account.network.setOnline(true);
+    expect(await waitUntil(() => !account.isCached(fileKey))).toBe(true);
   });
 
   test('waits while a deletion can be undone', async () => {
