@@ -107,7 +107,9 @@ describe('the state of a file', () => {
       prepare: (device) => device.setOnline(false),
     });
     await app.navigate(`/document/${document.id}`);
-    expect(await screen.findByText(/It downloads when you’re back online/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The file downloads when you’re back online.'),
+    ).toBeOnTheScreen();
 
     await act(async () => app.setOnline(true));
     expect(await screen.findByText('Available offline')).toBeOnTheScreen();

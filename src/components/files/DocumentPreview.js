@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +5,13 @@ import { getDisplayedFile } from '../../domain/documentFile';
 import { useFileState } from '../../hooks/files/useFileState';
 import { usePreviewUri } from '../../hooks/files/usePreviewUri';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import ProgressBar from '../common/ProgressBar';
 import Touchable from '../common/Touchable';
 import { getMissingFileText } from './getMissingFileText';
+import PreviewImage from './PreviewImage';
 import PreviewPlaceholder from './PreviewPlaceholder';
 
 /** Reasons that end without the user's help, so they offer no Retry. */
@@ -35,19 +35,7 @@ export default function DocumentPreview({ document, onPress }) {
     <View style={styles.preview}>
       <Touchable aria-label={t('files.preview.open', { title: document.title })} onPress={onPress}>
         <Card>
-          {uri ? (
-            <Image
-              testID="document-preview"
-              alt=""
-              source={{ uri }}
-              cachePolicy="none"
-              contentFit="cover"
-              contentPosition="top"
-              style={styles.image}
-            />
-          ) : (
-            <PreviewPlaceholder file={file} status={status} />
-          )}
+          {uri ? <PreviewImage uri={uri} /> : <PreviewPlaceholder file={file} status={status} />}
         </Card>
       </Touchable>
       {status === 'downloading' && (
@@ -72,6 +60,5 @@ export default function DocumentPreview({ document, onPress }) {
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.sm },
-  image: { height: sizes.previewHeight },
   progress: { position: 'absolute', left: spacing.xxl, right: spacing.xxl, bottom: spacing.md },
 });

@@ -20,7 +20,11 @@ export default function FilePartList({ parts, onMove, onRemove }) {
         return (
           <Fragment key={part.fileKey}>
             {index > 0 && <Divider inset={DIVIDER_INSET} />}
-            <FileRow file={part} title={hasPages ? t('files.field.page', { number }) : fileTitle}>
+            <FileRow
+              file={part}
+              isPage={hasPages}
+              title={hasPages ? t('files.field.page', { number }) : fileTitle}
+            >
               {hasPages && (
                 <>
                   <IconButton

@@ -7,7 +7,7 @@ import { describeFile } from './describeFile';
 import FileThumbnail from './FileThumbnail';
 
 /** One file or page in the file field. `children` are its buttons. */
-export default function FileRow({ file, title, children }) {
+export default function FileRow({ file, title, isPage = false, children }) {
   const format = useFormat();
   return (
     <View style={styles.row}>
@@ -21,7 +21,7 @@ export default function FileRow({ file, title, children }) {
           {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {describeFile(file, format)}
+          {isPage ? format.formatFileSize(file.sizeBytes) : describeFile(file, format)}
         </Text>
       </View>
       <View style={styles.actions}>{children}</View>

@@ -117,7 +117,9 @@ export function createFileSystem() {
 
     /** Returns the URI for plaintext that `removeTemporaryFiles` covers. */
     getTemporaryUri(...names) {
-      return new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, ...names).uri;
+      // `Paths.join` leaves these characters unescaped, and Android's `URI.create` rejects them.
+      const uri = Paths.join(Paths.cache, TEMPORARY_DIRECTORY_NAME, ...names);
+      return uri.replace(/[[\]^|]/g, encodeURIComponent);
     },
 
     async removeTemporaryFiles() {

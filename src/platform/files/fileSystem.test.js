@@ -32,7 +32,11 @@ jest.mock('expo-file-system', () => {
     File: MockFile,
     Directory: MockDirectory,
     FileMode: { ReadOnly: 'r', ReadWrite: 'rw' },
-    Paths: { document: 'file:///documents', cache: 'file:///cache' },
+    Paths: {
+      document: 'file:///documents',
+      cache: 'file:///cache',
+      join: (...segments) => segments.join('/'),
+    },
   };
 });
 
@@ -103,4 +107,10 @@ test('removes every cache directory that holds plaintext', async () => {
   uris.forEach((uri) => mockExistingUris.add(uri));
   await fileSystem.removeTemporaryFiles();
   expect(listTargetUris(Directory.prototype.delete)).toEqual(uris);
+});
+
+test('escapes brackets in the URI of a temporary file', () => {
+  expect(fileSystem.getTemporaryUri('id', 'Visa[2].pdf')).toBe(
+    'file:///cache/Temporary/id/Visa%5B2%5D.pdf',
+  );
 });

@@ -1,10 +1,10 @@
 import { Buffer } from 'node:buffer';
 import { buildAlexDocuments } from '../../../dev/sampleData/documents';
 import { createSpecimen } from '../../../dev/sampleData/specimens';
-import { chooseSpecimen, clickControl, failCalls } from '../documentSceneSteps';
+import { chooseSpecimen, clickControl, editDocument, failCalls } from '../documentSceneSteps';
 
 const FORM_PATH = '/document/form';
-const UNPINNED_ID = 'work-visa';
+const UNPINNED_ID = 'tax-card';
 
 async function chooseFiles(app, buttonName, files) {
   const [chooser] = await Promise.all([
@@ -76,6 +76,13 @@ export const scenes = [
       await failCalls(app, 'uploadChunk', 'timeout');
       await saveSpecimen(app);
       await app.page.getByRole('alert').getByText('Upload failed').waitFor();
+    },
+  },
+  {
+    name: 'file-card-missing',
+    async prepare(app) {
+      await app.setOnline(false);
+      await editDocument(app, UNPINNED_ID, { pinnedAt: '2020-01-01T00:00:00.000Z' });
     },
   },
   { name: 'file-missing-offline', prepare: openUncachedDocument((app) => app.setOnline(false)) },

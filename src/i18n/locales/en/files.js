@@ -19,7 +19,7 @@ export default {
     replacingHelp: 'This replaces the current file when you save.',
     addPageHelp: 'Add more photos for the back or other pages.',
     combineHelp: 'These {{count}} photos are saved as one PDF.',
-    cameraDenied: 'Camera access is off. Allow it in Settings to photograph a document.',
+    cameraDenied: 'Camera access is off. Allow it to take a photo.',
   },
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
@@ -44,9 +44,9 @@ export default {
     },
   },
   missing: {
-    offline: 'You’re offline. It downloads when you’re back online.',
-    'not-downloaded': 'It downloads when you open or pin it.',
-    'not-uploaded': 'It’s still uploading from the phone it was added on.',
+    offline: 'The file downloads when you’re back online.',
+    'not-downloaded': 'The file downloads when you open or pin it.',
+    'not-uploaded': 'The file is still uploading from the phone it was added on.',
   },
   preview: {
     open: 'Open {{title}}',
