@@ -32,8 +32,9 @@ export function getNotePreview(note) {
   // The cut can separate a surrogate pair.
   return start
     .replace(/[\ud800-\udbff]$/, '')
-    .replace(/\s+/g, ' ')
-    .trimEnd();
+    .trimEnd()
+    .replace(/\s*\n\s*/g, ' · ')
+    .replace(/\s+/g, ' ');
 }
 
 function getSearchText(note) {

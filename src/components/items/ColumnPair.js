@@ -3,10 +3,10 @@ import Divider from '../common/Divider';
 
 const MIN_TWO_COLUMN_WIDTH = 290;
 
-/** Two equal columns with a divider, or two rows when large text leaves no room for columns. */
-export default function ColumnPair({ left, right }) {
+/** Two equal columns with a divider, or two rows below `minWidth` of text-scaled screen width. */
+export default function ColumnPair({ left, right, minWidth = MIN_TWO_COLUMN_WIDTH }) {
   const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasColumns = width / fontScale >= minWidth;
 
   return (
     <View style={hasColumns && styles.pair}>

@@ -12,9 +12,11 @@ export default function ReminderOffsetSheet({ isOpen, draft, onSelect, onClose }
   const format = useFormat();
   const labels = useItemLabels();
   const { allDay: isAllDay, reminderOffsetsMin: offsets } = draft;
-  const options = getOffsetPresets(isAllDay)
-    .filter((offsetMin) => !offsets.includes(offsetMin))
-    .map((value) => ({ value, label: labels.formatOffset(value, isAllDay) }));
+  const options = getOffsetPresets(isAllDay).map((value) => ({
+    value,
+    label: labels.formatOffset(value, isAllDay),
+    isSelected: offsets.includes(value),
+  }));
   const time = format.formatTime(getAnchorWallClock(draft, draft.start));
 
   return (

@@ -15,6 +15,9 @@ import EventBoundary from './EventBoundary';
 import SchedulePickers from './SchedulePickers';
 import TaskDueFields from './TaskDueFields';
 
+// Below this screen width, "Repeat" and "Monthly" do not fit in half a card.
+const MIN_OPTION_COLUMNS_WIDTH = 385;
+
 /** The dates, times, zones, all-day switch and repeat rule of `draft`. */
 export default function ScheduleField({ draft, errors, onChange }) {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ export default function ScheduleField({ draft, errors, onChange }) {
           <>
             <Divider />
             <ColumnPair
+              minWidth={MIN_OPTION_COLUMNS_WIDTH}
               left={
                 <SwitchRow title={t('tasks.allDay')} value={draft.allDay} onChange={setAllDay} />
               }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import EmptyState from '../common/EmptyState';
 
 export default function EmptyNotes({ hasNotes, onAdd, onClear }) {
@@ -20,6 +21,11 @@ export default function EmptyNotes({ hasNotes, onAdd, onClear }) {
       actionLabel={t('notes.add')}
       actionIcon="add"
       onAction={onAdd}
+      style={styles.firstUse}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  firstUse: { marginTop: '20%' },
+});

@@ -13,7 +13,9 @@ import PinnedNoteCard from './PinnedNoteCard';
 const MIN_CARD_COLUMN_WIDTH = 145;
 
 function addHeading(heading, rows) {
-  return rows.length === 0 ? [] : [{ key: heading, type: 'heading', heading }, ...rows];
+  return rows.length === 0
+    ? []
+    : [{ key: `heading/${heading}`, type: 'heading', heading }, ...rows];
 }
 
 function createRows(notes, isSearching, columnCount) {

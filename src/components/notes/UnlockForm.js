@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,16 +16,26 @@ import Text from '../common/Text';
 import CountdownRing from './CountdownRing';
 
 const RING_DIAMETERS = [70, 92];
+// Focusing a field that is still sliding in scrolls the sheet out of position.
+const FOCUS_DELAY_MS = 400;
 
 export default function UnlockForm({ note, onUnlock, onCancel }) {
   const { t } = useTranslation();
   const unlock = useUnlock(note, onUnlock);
-  const { control, formState, handleSubmit, resetField, setError } = useForm({
+  const { control, formState, handleSubmit, resetField, setError, setFocus } = useForm({
     resolver: zodResolver(unlockFormSchema),
     defaultValues: { password: '' },
   });
   const isWaiting = unlock.remainingWaitMs > 0;
   const offersBiometrics = note.lockType === 'biometric' && !unlock.isBiometricKeyMissing;
+
+  useEffect(() => {
+    if (isWaiting || offersBiometrics) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setFocus('password'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting, offersBiometrics, setFocus]);
 
   const submit = handleSubmit(async ({ password }) => {
     const { status, remainingWaitMs, remainingAttemptCount } = await unlock.tryPassword(password);
@@ -77,7 +88,6 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
         placeholder={t('notes.unlock.placeholder')}
         helpText={t('notes.lock.warningTitle')}
         editable={!isWaiting}
-        autoFocus={note.lockType === 'password'}
         autoComplete="off"
         returnKeyType="go"
         submitBehavior="submit"

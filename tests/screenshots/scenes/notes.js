@@ -53,8 +53,10 @@ const listScenes = [
     name: 'notes-conflicts-and-long-text',
     async prepare(app) {
       const fields = { title: LONG_TEXT, body: LONG_TEXT, tags: ['residence-permit', 'consulate'] };
+      // The sample notes carry the server's time, and these must sort above them.
+      await app.evaluate(({ clock }) => clock.setNowMs(Date.now()));
       await saveNote(app, 'long', fields);
-      await saveNote(app, 'pinned', { ...fields, pinnedAt: `${app.sample.today}T09:00:00.000Z` });
+      await saveNote(app, 'packing-list', { ...fields, pinnedAt: new Date().toISOString() });
       await saveConflictCopies(app);
     },
   },
@@ -77,7 +79,7 @@ const listScenes = [
         }
       });
       await pressButton(page, /^Bank recovery codes/);
-      await page.getByText('0:57').waitFor();
+      await page.getByRole('timer').waitFor();
     },
   },
   {

@@ -38,8 +38,8 @@ export default {
     deletedTitle: 'Deleted on another phone',
     deletedMessage: 'Keep writing to save it as a new note.',
     conflictMessage:
-      'This note was changed or deleted on another phone at the same time, so this version was kept too.',
-    conflictKeep: 'Keep as its own note',
+      'Another phone changed or deleted the original while this version was being written.',
+    conflictKeep: 'Keep',
     heldMessage:
       'The original was locked on another phone. This unlocked copy won’t sync until you lock it. You can also delete it.',
   },
@@ -56,8 +56,8 @@ export default {
     password: 'Password',
     newPassword: 'New password',
     confirmation: 'Repeat password',
-    biometrics: 'Unlock with face or fingerprint',
-    biometricsHint: 'The password still works, and opens it on a new phone',
+    biometrics: 'Face or fingerprint',
+    biometricsHint: 'The password still works',
     biometricsMissing: 'Set one up in your phone’s settings first',
     withPassword: 'Locked with a password',
     withBiometrics: 'Locked with a password, and face or fingerprint',

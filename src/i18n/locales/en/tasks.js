@@ -52,7 +52,7 @@ export default {
     daily: 'Daily',
     weekly: 'Weekly',
     monthly: 'Monthly',
-    monthlyHint: 'On the same day, or the last day of a shorter month',
+    monthlyHint: 'Short months use their last day',
   },
   offsets: {
     atTime: 'On time',
