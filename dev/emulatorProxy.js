@@ -32,7 +32,8 @@ function forwardRequest(request, response, url, onResponse = relayResponse) {
 }
 
 function relayResponse(emulatorResponse, response) {
-  response.writeHead(emulatorResponse.statusCode, emulatorResponse.headers);
+  const { connection, 'keep-alive': keepAlive, ...headers } = emulatorResponse.headers;
+  response.writeHead(emulatorResponse.statusCode, headers);
   emulatorResponse.pipe(response);
 }
 

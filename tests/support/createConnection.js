@@ -25,6 +25,8 @@ export async function createConnection() {
   }
 
   const server = http.createServer((request, response) => {
+    // A client that reused a socket closed by an earlier fault would see one that no test injected.
+    response.setHeader('Connection', 'close');
     const url = resolveEmulatorUrl(request.url);
     if (!isOnline || !url) {
       response.destroy();
@@ -38,8 +40,6 @@ export async function createConnection() {
       forwardRequest(request, response, url, takeDrop(name) ? dropResponse : relayResponse);
     }
   });
-  // A client that reuses a socket while the server closes it would see a fault that no test injected.
-  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

@@ -1,0 +1,73 @@
+import * as Keychain from 'react-native-keychain';
+import { createFakeErrorReporter } from '../../dev/fakes/systemServices';
+import { createKeychain } from './keychain';
+
+jest.mock('react-native-keychain', () => ({
+  ...jest.requireActual('react-native-keychain/src/enums'),
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+  getAllGenericPasswordServices: jest.fn(),
+}));
+
+const keychain = createKeychain({ errorReporter: createFakeErrorReporter() });
+
+beforeEach(() => jest.resetAllMocks());
+
+test('stores a secret that background tasks can read and that never leaves the device', async () => {
+  Keychain.setGenericPassword.mockResolvedValue({ storage: 'keychain' });
+  await keychain.setSecret('valise/user/key', 'secret');
+  expect(Keychain.setGenericPassword).toHaveBeenCalledWith('valise', 'secret', {
+    service: 'valise/user/key',
+    accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+    storage: 'KeystoreAESGCM_NoAuth',
+  });
+});
+
+test('rejects when a secret is not stored', async () => {
+  Keychain.setGenericPassword.mockResolvedValue(false);
+  await expect(keychain.setSecret('name', 'secret')).rejects.toThrow('did not store');
+});
+
+test('returns null for a missing secret', async () => {
+  Keychain.getGenericPassword.mockResolvedValue(false);
+  expect(await keychain.getSecret('name')).toBeNull();
+});
+
+test('does not mistake a read error for a missing secret', async () => {
+  Keychain.getGenericPassword.mockRejectedValue(new Error('Keystore is locked'));
+  await expect(keychain.getSecret('name')).rejects.toThrow('Keystore is locked');
+});
+
+test('stores a biometric secret behind the currently enrolled biometrics', async () => {
+  Keychain.setGenericPassword.mockResolvedValue({ storage: 'KeystoreAESGCM' });
+  expect(await keychain.setBiometricSecret('name', 'secret', 'Lock note')).toBe(true);
+  expect(Keychain.setGenericPassword).toHaveBeenCalledWith('valise', 'secret', {
+    service: 'name',
+    accessControl: 'BiometryCurrentSet',
+    accessible: 'AccessibleWhenPasscodeSetThisDeviceOnly',
+    storage: 'KeystoreAESGCM',
+    authenticationPrompt: { title: 'Lock note' },
+  });
+});
+
+test('removes a biometric secret that was stored without authentication', async () => {
+  Keychain.setGenericPassword.mockResolvedValue({ storage: 'KeystoreAESGCM_NoAuth' });
+  expect(await keychain.setBiometricSecret('name', 'secret', 'Lock note')).toBe(false);
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service: 'name' });
+});
+
+test.each([
+  ['E_AUTH_CANCELED', 'cancelled'],
+  ['E_AUTH_INVALIDATED', 'unavailable'],
+  ['E_BIOMETRIC_LOCKOUT', 'unavailable'],
+])('reports a biometric read that fails with %s as %s', async (code, status) => {
+  Keychain.getGenericPassword.mockRejectedValue(Object.assign(new Error(code), { code }));
+  expect(await keychain.getBiometricSecret('name', 'Unlock note')).toEqual({ status });
+});
+
+test('removes only the secrets with the prefix', async () => {
+  Keychain.getAllGenericPasswordServices.mockResolvedValue(['valise/a/key', 'valise/b/key']);
+  await keychain.removeSecrets('valise/a/');
+  expect(Keychain.resetGenericPassword.mock.calls).toEqual([[{ service: 'valise/a/key' }]]);
+});
