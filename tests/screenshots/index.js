@@ -4,11 +4,9 @@
 // at those addresses are used.
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
-import { buildAll } from '../../scripts/build';
 import { launchBrowser } from '../../scripts/chromium';
-import { startTemporaryEmulators } from '../../scripts/emulators';
 import { PHONE_SCREEN, SMALL_PHONE_SCREEN } from '../support/browser/openApp';
-import { startWebServer } from '../support/browser/webServer';
+import { startServers } from '../support/browser/startServers';
 import { writeContactSheets } from './contactSheet';
 import { createSceneRunner } from './createSceneRunner';
 import { loadScenes } from './loadScenes';
@@ -16,14 +14,6 @@ import { loadScenes } from './loadScenes';
 const OUTPUT_DIRECTORY = 'screenshots';
 const SCALE = 2;
 const CONCURRENT_SCENE_COUNT = 2;
-
-async function startServers() {
-  if (process.env.VALISE_WEB_URL) {
-    return [];
-  }
-  await buildAll();
-  return [await startTemporaryEmulators(), await startWebServer()];
-}
 
 async function captureScene(openScene, scene, colorSchemes) {
   const app = await openScene(scene);
