@@ -14,6 +14,7 @@ export default function Chip({
   label,
   icon,
   iconColor,
+  iconSize = label ? 15 : 20,
   count,
   isSelected,
   isDense = false,
@@ -42,7 +43,7 @@ export default function Chip({
         {icon && (
           <Icon
             name={icon}
-            size={label ? 15 : 20}
+            size={iconSize}
             color={isFilled ? foreground : (iconColor ?? foreground)}
           />
         )}

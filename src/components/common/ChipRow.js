@@ -1,5 +1,6 @@
 import xor from 'lodash/xor';
 import { StyleSheet, View } from 'react-native';
+import { useScrollToSelection } from '../../hooks/useScrollToSelection';
 import { spacing } from '../../theme';
 import Chip, { CHIP_TARGET_PADDING } from './Chip';
 import ChipScroller from './ChipScroller';
@@ -16,7 +17,8 @@ export default function ChipRow({
   style,
   children,
 }) {
-  // The basis lets exactly `columns` chips fit; one with a longer label keeps its natural width.
+  const { scrollRef, trackLayout } = useScrollToSelection(value);
+  // The minimum width lets exactly `columns` chips fit; one with a longer label keeps its natural width.
   const columnStyle = columns && { flexGrow: 1, minWidth: `${100 / columns - 3}%` };
   const chips = options.map(({ value: optionValue, ...chipProps }) => (
     <Chip
@@ -26,6 +28,7 @@ export default function ChipRow({
       isDense={Boolean(columns)}
       onPress={() => onChange(isMultiple ? xor(value, [optionValue]) : optionValue)}
       onLongPress={onLongPress && (() => onLongPress(optionValue))}
+      onLayout={(event) => trackLayout(optionValue, event.nativeEvent.layout)}
       style={columnStyle}
       {...chipProps}
     />
@@ -33,6 +36,7 @@ export default function ChipRow({
   const Container = columns ? View : ChipScroller;
   return (
     <Container
+      ref={columns ? undefined : scrollRef}
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[columns && styles.grid, style]}

@@ -32,7 +32,11 @@ export default function SheetPanel({
     <View />
   );
   return (
-    <Animated.View exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)} style={styles.container}>
+    <Animated.View
+      exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -73,7 +77,6 @@ export default function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
   content: { gap: spacing.sectionGap, paddingHorizontal: spacing.screenGutter },
   footer: { marginTop: spacing.sm },

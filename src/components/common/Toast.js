@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pinnedCard,
     backgroundColor: getTheme({ isDark: true }).colors.surfaceMuted,
   },
-  passive: { paddingRight: spacing.lg, pointerEvents: 'none' },
+  passive: { paddingRight: spacing.lg },
   message: { flex: 1, paddingVertical: spacing.md },
 });

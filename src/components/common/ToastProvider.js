@@ -29,6 +29,7 @@ export default function ToastProvider({ children }) {
     <ToastContext value={setToast}>
       {children}
       <KeyboardStickyView
+        pointerEvents={toast?.onUndo ? 'auto' : 'none'}
         offset={{ opened: bottom + sizes.tabBarHeight }}
         style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
       >
@@ -43,6 +44,5 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.screenGutter,
     right: spacing.screenGutter,
-    pointerEvents: 'box-none',
   },
 });
