@@ -83,7 +83,7 @@ export function searchDocuments(searchIndex, { query, filters, currentDate }) {
     return searchIndex.documents.filter(matchesFilters);
   }
 
-  // Scores are small integers, so buckets replace a comparison sort.
+  // Scores are small integers, so buckets replace a comparison sort. `flat` is slow in Hermes.
   const buckets = Array.from({ length: 2 * terms.length + 2 }, () => []);
   searchIndex.getEntries().forEach((entry) => {
     const score = matchesFilters(entry.document) ? getMatchScore(entry, terms) : -1;
@@ -91,5 +91,5 @@ export function searchDocuments(searchIndex, { query, filters, currentDate }) {
       buckets[score].push(entry.document);
     }
   });
-  return buckets.reverse().flat();
+  return [].concat(...buckets.reverse());
 }

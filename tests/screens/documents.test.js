@@ -263,7 +263,7 @@ describe('the form', () => {
     await choosePdf(app);
     await pressControl('Save document');
     await screen.findByRole('button', { name: 'Share' });
-    expect(await app.getServices().documentDraft.loadDraft()).toBeNull();
+    expect(await app.getServices().documentDraft.takeDraft()).toBeNull();
   });
 
   test('an edit in Auckland leaves the expiry date the same in Honolulu (D1)', async () => {

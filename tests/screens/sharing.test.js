@@ -43,7 +43,7 @@ describe('the owner', () => {
     expect((await fetch(url)).status).toBe(200);
 
     await pressControl('Revoke link');
-    await waitFor(() => expect(screen.queryByText('Active links')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Active links')).not.toBeOnTheScreen());
     expect(await (await fetch(url)).text()).toContain('Link no longer available');
   });
 
@@ -53,7 +53,9 @@ describe('the owner', () => {
     app.connection.dropNextResponse('createShareLink');
     await pressControl('Create link');
     expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen(),
+    );
   });
 
   test.each([
@@ -213,6 +215,8 @@ describe('a recipient', () => {
     expect(await screen.findByText('Couldn’t update this list')).toBeOnTheScreen();
     expect(screen.getByText('Family visa')).toBeOnTheScreen();
     await pressControl('Retry');
-    await waitFor(() => expect(screen.queryByText('Couldn’t update this list')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Couldn’t update this list')).not.toBeOnTheScreen(),
+    );
   });
 });

@@ -7,7 +7,6 @@ import { collectTags } from '../../domain/tags';
 import { useFilterLabel } from '../../hooks/documents/useFilterLabel';
 import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
 import { useRecords } from '../../hooks/useRecords';
-import { spacing } from '../../theme';
 import ChipRow from '../common/ChipRow';
 import Field from '../common/Field';
 import { DOCUMENT_TYPE_STYLES, EXPIRY_STATUS_STYLES } from './documentTypes';
@@ -15,6 +14,7 @@ import { DOCUMENT_TYPE_STYLES, EXPIRY_STATUS_STYLES } from './documentTypes';
 // Rarer tags are found by typing them in the search bar.
 const MAX_TAG_COUNT = 40;
 const COLUMN_COUNT = 3;
+const STATUS_DOT_SIZE = 10;
 
 /** The four groups of the filter sheet. */
 export default function FilterFields({ search, folderNames }) {
@@ -43,7 +43,7 @@ export default function FilterFields({ search, folderNames }) {
       options: EXPIRY_STATUSES.map((value) => ({
         value,
         icon: 'ellipse',
-        iconSize: spacing.sm,
+        iconSize: STATUS_DOT_SIZE,
         iconColor: EXPIRY_STATUS_STYLES[value]?.tone ?? 'outline',
       })),
     },

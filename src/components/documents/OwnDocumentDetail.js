@@ -53,8 +53,8 @@ export default function OwnDocumentDetail({ document }) {
         <ReminderRow document={document} onPress={openForm} />
         <ShareStatusRow document={document} onPress={() => setIsSharing(true)} />
       </Card>
-      <LinkedItems documentId={document.id} />
       <OwnerComments document={document} />
+      <LinkedItems documentId={document.id} />
       <ShareSheet document={document} isOpen={isSharing} onClose={() => setIsSharing(false)} />
       <DeleteDocumentDialog
         document={document}

@@ -9,7 +9,7 @@ export function useDraftRecovery() {
   useEffect(() => {
     let isMounted = true;
     documentDraft
-      .loadDraft()
+      .takeDraft()
       .then((draft) => {
         if (draft && isMounted) {
           const params = draft.isNew ? {} : { id: draft.documentId };

@@ -7,9 +7,12 @@ const VALUE_NAME = 'documentDraft';
 export function createDocumentDraft({ recordStore }) {
   let currentDraft = null;
 
-  /** Loads and returns the draft that an interrupted form left, or null. */
-  async function loadDraft() {
+  /** Returns the draft of an interrupted form, or null. It is offered at one start only. */
+  async function takeDraft() {
     currentDraft = await recordStore.readValue(VALUE_NAME);
+    if (currentDraft !== null) {
+      await recordStore.writeValue(VALUE_NAME, null);
+    }
     return currentDraft;
   }
 
@@ -24,5 +27,5 @@ export function createDocumentDraft({ recordStore }) {
     }
   }
 
-  return { loadDraft, saveDraft, clearDraft, getDraft: () => currentDraft };
+  return { takeDraft, saveDraft, clearDraft, getDraft: () => currentDraft };
 }

@@ -38,7 +38,12 @@ async function markFileReplaced({ evaluate }) {
 }
 
 const tabScenes = [
-  { name: 'shared-list', path: '/shared', hasSmallVariant: true },
+  {
+    name: 'shared-list',
+    path: '/shared',
+    hasSmallVariant: true,
+    prepare: ({ page }) => page.getByTestId('shared-list').locator('img').nth(2).waitFor(),
+  },
   { name: 'shared-empty', account: 'empty', path: '/shared' },
   {
     name: 'shared-loading',

@@ -56,6 +56,7 @@ export default {
   sync: {
     offlineTitle: 'You’re offline',
     firstSyncOfflineMessage: 'Your saved documents will appear once you reconnect.',
+    retrying: 'Trying…',
     failedTitle: 'Couldn’t sync',
   },
   filter: {
