@@ -14,7 +14,7 @@ import { useNoteActions } from '../../src/hooks/notes/useNoteActions';
 import { useNoteList } from '../../src/hooks/notes/useNoteList';
 import { spacing } from '../../src/theme';
 
-const addNote = () => router.push('/note/new');
+const addNote = () => router.navigate('/note/new');
 
 export default function NotesScreen() {
   const { t } = useTranslation();

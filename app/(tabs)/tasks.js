@@ -22,7 +22,7 @@ export default function TasksScreen() {
 
   function addItem() {
     const kind = segment === 'events' ? 'event' : 'task';
-    router.push({ pathname: '/item/form', params: { kind } });
+    router.navigate({ pathname: '/item/form', params: { kind } });
   }
 
   const placeholder = isLoaded ? (

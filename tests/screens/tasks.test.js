@@ -63,7 +63,7 @@ describe('the list', () => {
     let finishWrite;
     const write = new Promise((resolve) => (finishWrite = resolve));
     app.dependencies.storage.interceptWrites(() => write);
-    await pressControl('Mark Pack done', 'checkbox');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Mark Pack done' }));
     expect(screen.getByRole('checkbox', { name: 'Mark Pack done' })).toBeChecked();
     await act(async () => finishWrite());
   });
@@ -184,14 +184,25 @@ describe('the form', () => {
   });
 
   test('closing with changes asks first', async () => {
-    const app = await launchWithItems({ pack: PACK });
+    const app = await launchWithItems({ pack: { ...PACK, reminderOffsetsMin: [5] } });
     await app.navigate('/item/form?id=pack');
-    await pressControl('All day', 'switch');
+    await pressControl('Remove reminder: 5 minutes');
     await pressControl('Close');
     expect(app.getPathname()).toBe('/item/form');
     await pressControl('Discard');
     await waitFor(() => expect(app.getPathname()).toBe('/tasks'));
-    expect(listItems(app)).toMatchObject([PACK]);
+    expect(listItems(app)).toMatchObject([{ reminderOffsetsMin: [5] }]);
+  });
+
+  test('turning All day off and on keeps the date (R12)', async () => {
+    const holiday = { kind: 'event', allDay: true, start: '2027-05-20', end: '2027-05-20' };
+    const app = await launchWithItems({ holiday }, '/item/form?id=holiday');
+    await pressControl('All day', 'switch');
+    expect(screen.getByRole('button', { name: 'Start time: 15:00' })).toBeOnTheScreen();
+    await pressControl('All day', 'switch');
+    await pressControl('Save event');
+    await screen.findByText('Event saved');
+    expect(listItems(app)).toMatchObject([holiday]);
   });
 
   test('a failed save keeps the input and can be repeated', async () => {
@@ -199,7 +210,7 @@ describe('the form', () => {
     await typeText('Title', 'Pack');
     app.dependencies.storage.setFull(true);
     await pressControl('Save task');
-    expect(await screen.findByRole('status')).toHaveTextContent(/storage|space/i);
+    expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
 
     app.dependencies.storage.setFull(false);
     await pressControl('Save task');

@@ -29,7 +29,7 @@ export default function ItemDetail({ item }) {
   const { occurrence, status } = getAgendaEntry(item, useCurrentTime());
   const isTask = item.kind === 'task';
   const isDone = status === 'done';
-  const openForm = () => router.push({ pathname: '/item/form', params: { id: item.id } });
+  const openForm = () => router.navigate({ pathname: '/item/form', params: { id: item.id } });
 
   function deleteAndLeave() {
     goBack();

@@ -49,7 +49,7 @@ function ItemRow({ item, occurrence, status, isFirst, isLast, actions }) {
             <Touchable
               feedback="highlight"
               aria-label={summary.label}
-              onPress={() => router.push(`/item/${item.id}`)}
+              onPress={() => router.navigate(`/item/${item.id}`)}
               style={[styles.row, isTask && styles.taskRow]}
               {...accessibilityProps}
             >

@@ -27,7 +27,7 @@ export default function NextUpCard({ item, occurrence }) {
   const details = [labels.formatStart(item, occurrence), firstDescriptionLine]
     .filter(Boolean)
     .join(' · ');
-  const openItem = () => router.push(`/item/${item.id}`);
+  const openItem = () => router.navigate(`/item/${item.id}`);
 
   const footer = (
     <View style={styles.footer}>

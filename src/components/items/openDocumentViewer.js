@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openDocumentViewer({ id }) {
-  router.push({ pathname: '/document/viewer', params: { id } });
+  router.navigate({ pathname: '/document/viewer', params: { id } });
 }

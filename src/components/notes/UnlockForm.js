@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +12,11 @@ import ErrorNotice from '../common/ErrorNotice';
 import IconTile from '../common/IconTile';
 import Notice from '../common/Notice';
 import Rings from '../common/Rings';
+import { SheetSettledContext } from '../common/sheetSettledContext';
 import Text from '../common/Text';
 import CountdownRing from './CountdownRing';
 
 const RING_DIAMETERS = [70, 92];
-// Focusing a field that is still sliding in scrolls the sheet out of position.
-const FOCUS_DELAY_MS = 400;
 
 export default function UnlockForm({ note, onUnlock, onCancel }) {
   const { t } = useTranslation();
@@ -29,13 +28,13 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
   const isWaiting = unlock.remainingWaitMs > 0;
   const offersBiometrics = note.lockType === 'biometric' && !unlock.isBiometricKeyMissing;
 
+  const needsPassword = useContext(SheetSettledContext) && !isWaiting && !offersBiometrics;
+
   useEffect(() => {
-    if (isWaiting || offersBiometrics) {
-      return undefined;
+    if (needsPassword) {
+      setFocus('password');
     }
-    const timer = setTimeout(() => setFocus('password'), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isWaiting, offersBiometrics, setFocus]);
+  }, [needsPassword, setFocus]);
 
   const submit = handleSubmit(async ({ password }) => {
     const { status, remainingWaitMs, remainingAttemptCount } = await unlock.tryPassword(password);

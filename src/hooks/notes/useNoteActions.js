@@ -15,7 +15,7 @@ export function useNoteActions() {
 
   const actions = useMemo(
     () => ({
-      openNote: ({ id, locked }) => (locked ? setLockedNoteId(id) : router.push(`/note/${id}`)),
+      openNote: ({ id, locked }) => (locked ? setLockedNoteId(id) : router.navigate(`/note/${id}`)),
       deleteNote: ({ id }) => deleteWithUndo('note', id, t('notes.deleted')),
       togglePin(note) {
         haptics.playSelection();
@@ -29,7 +29,7 @@ export function useNoteActions() {
   function openUnlockedNote(key) {
     noteEditors.handKey(lockedNoteId, key);
     setLockedNoteId(null);
-    router.push(`/note/${lockedNoteId}`);
+    router.navigate(`/note/${lockedNoteId}`);
   }
 
   const onClose = () => setLockedNoteId(null);

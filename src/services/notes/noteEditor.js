@@ -16,8 +16,8 @@ import {
   pickMetadata,
 } from '../../domain/noteDraft';
 
-export const AUTOSAVE_DELAY_MS = 600;
-export const AUTOSAVE_MAX_DELAY_MS = 5000;
+const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_MAX_DELAY_MS = 5000;
 
 /**
  * Holds the draft of one note (`noteId` is null for a new one), saves it after a pause in typing,
@@ -40,7 +40,7 @@ export function createNoteEditor(
   /** The stored content that the draft's text derives from. */
   let base = { text: '', body: null, revision: 0 };
   let savedMetadata = EMPTY_METADATA;
-  /** The lock that the draft's text is saved under; null for plaintext and while concealed. */
+  /** The lock that the draft's text is saved under; null for plaintext and once the key is dropped. */
   let lock = null;
   let isWriting = false;
   let isDiscarded = false;
