@@ -14,8 +14,8 @@ Valise is starting.
 
   Browser   Open http://localhost:${PORT} in a phone-sized window.
   Phone     Install the development build once: cd dev && npx expo run:android --no-bundler
-            (or run:ios). Open it on this computer's network and choose this server, or scan the
-            QR code. It reaches the emulators through this server.
+            (or run:ios). Then scan the QR code on this computer's network. The phone reaches
+            the emulators through this server.
   Accounts  ${accountNames.join(', ')}. Locked notes open with "${SAMPLE_NOTE_PASSWORD}".
   Data      Saved on exit in ${DATA_DIRECTORY}. Delete that directory to start again.
 

@@ -3,10 +3,11 @@ import events from 'node:events';
 import os from 'node:os';
 import once from 'lodash/once';
 
-/** No tool that these scripts start reports usage or probes for a cloud metadata server. */
+/** No tool that these scripts start reports usage, advertises itself or probes for a cloud. */
 const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_BONJOUR: '0',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
 };
