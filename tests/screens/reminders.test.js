@@ -99,7 +99,7 @@ it('completes a task from the Done button that launched the app', async () => {
 });
 
 it('refuses empty quiet hours and applies valid ones to scheduled reminders', async () => {
-  const app = await launchWithTask({ url: '/settings' });
+  const app = await launchWithTask({ url: '/settings', platformName: 'android' });
   const { notifications } = app.dependencies;
   await pressControl(/^Quiet hours/);
 

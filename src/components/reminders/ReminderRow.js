@@ -7,17 +7,24 @@ import Divider from '../common/Divider';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-/** One reminder, which opens its item or document. `dateText` is omitted under a dated header. */
+const CHANNEL_LABEL_KEYS = {
+  gentle: 'common.reminderStyles.gentle.label',
+  urgent: 'common.reminderStyles.urgent.label',
+  quiet: 'reminders.status.silent',
+};
+
+/** One reminder, which opens its item or document. A missed reminder has no `channel`. */
 export default function ReminderRow({ reminder, timeText, dateText, timeWidth, hasDivider }) {
   const { t } = useTranslation();
   const { title, sourceType, sourceId, channel, kind } = reminder;
-  const gentleKey =
-    channel === 'quiet' ? 'reminders.status.silent' : 'common.reminderStyles.gentle.label';
+  const label =
+    channel && t(kind === 'snooze' ? 'reminders.status.snoozed' : CHANNEL_LABEL_KEYS[channel]);
   return (
     <View>
       {hasDivider && <Divider inset={spacing.lg + timeWidth + spacing.sm} />}
       <Touchable
         feedback="highlight"
+        aria-label={[timeText, dateText, title, label].filter(Boolean).join(', ')}
         style={styles.row}
         onPress={() => router.push(`/${sourceType}/${sourceId}`)}
       >
@@ -32,18 +39,11 @@ export default function ReminderRow({ reminder, timeText, dateText, timeWidth, h
         <Text numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        {channel === 'urgent' ? (
-          <Badge
-            tone="accent"
-            icon="alarm-outline"
-            label={t('common.reminderStyles.urgent.label')}
-          />
-        ) : (
-          channel && (
-            <Text variant="caption" color="textSecondary" style={styles.style}>
-              {t(kind === 'snooze' ? 'reminders.status.snoozed' : gentleKey)}
-            </Text>
-          )
+        {channel === 'urgent' && <Badge tone="accent" icon="alarm-outline" label={label} />}
+        {label && channel !== 'urgent' && (
+          <Text variant="caption" color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
         )}
       </Touchable>
     </View>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   },
   time: { maxWidth: '40%' },
   title: { flex: 1 },
-  style: { paddingHorizontal: spacing.sm },
+  label: { paddingRight: spacing.sm },
 });

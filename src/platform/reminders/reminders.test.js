@@ -29,9 +29,10 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-application', () => ({ applicationId: 'com.example.valise' }));
 jest.mock('expo-battery', () => ({ isBatteryOptimizationEnabledAsync: async () => true }));
-jest.mock('expo-intent-launcher/src/ExpoIntentLauncher', () => ({}));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: {
+    CHANNEL_NOTIFICATION_SETTINGS: 'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+  },
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -140,7 +140,7 @@ export function createOracle(platformName) {
     const armedCount = armedNotifications.length;
     assertInvariant(armedCount <= limit, 'over-limit', { armedCount });
     const hasFreeSlots = snapshot.isPermitted && armedCount < limit;
-    assertInvariant(!warning || !hasFreeSlots, 'needless-warning', { armedCount });
+    assertInvariant(!warning || !hasFreeSlots, 'unused-slots', { armedCount });
     warningMs = warning?.fireAt ?? Infinity;
     const documentReminders = listExpectedDocumentReminders(snapshot, nowMs);
     // Reminders that tie with the first unreserved one can fall on either side.

@@ -7,8 +7,6 @@ import { createServer } from './server';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
-// Half a minute past, so that no step coincides with a reminder.
-const START_MS = Date.parse('2027-01-01T00:00:30Z');
 
 function getIdleDurationMs(random) {
   if (random.isChosen(0.006)) {
@@ -21,11 +19,13 @@ function getIdleDurationMs(random) {
  * Runs an iPhone and an Android phone of one account for `dayCount` days. Resolves with the number
  * of events and checked deliveries, or rejects with an error that has `invariant` and names `seed`.
  */
-export async function simulateReminders({ seed, dayCount = 365 }) {
+export async function simulateReminders({ seed, startDate = '2027-01-01', dayCount = 365 }) {
+  // Half a minute past, so that no event coincides with a reminder.
+  const startMs = Date.parse(`${startDate}T00:00:30Z`);
   const random = createRandom(seed);
   const server = createServer();
   const devices = ['ios', 'android'].map((platformName) =>
-    createDevice({ platformName, nowMs: START_MS, timeZone: random.pick(TIME_ZONES), server }),
+    createDevice({ platformName, nowMs: startMs, timeZone: random.pick(TIME_ZONES), server }),
   );
   let eventCount = 0;
   let elapsedMs = 0;
@@ -41,7 +41,7 @@ export async function simulateReminders({ seed, dayCount = 365 }) {
       elapsedMs += durationMs;
     }
   } catch (error) {
-    const time = new Date(START_MS + elapsedMs).toISOString();
+    const time = new Date(startMs + elapsedMs).toISOString();
     error.message = `Seed ${seed}, event ${eventCount}, ${time}: ${error.message}`;
     throw error;
   } finally {
