@@ -78,22 +78,9 @@ export function createClient(userId, call) {
   return client;
 }
 
-/**
- * Returns the real handlers, in process, on an emulator project of their own. Scheduled jobs and
- * scans therefore see only this server's data. Set `nowMs` to move its clock.
- */
-export function createTestServer() {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
-    throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set');
-  }
-  const projectId = `demo-${randomUUID().slice(0, 18)}`;
-  const app = initializeApp({ projectId }, projectId);
-  const firestore = getFirestore(app);
-  const auth = getAuth(app);
-
+/** Returns the real handlers, in process, on `firestore` and `auth`. Set `nowMs` to move its clock. */
+export function createInProcessServer({ firestore, auth }) {
   const server = {
-    projectId,
     firestore,
     auth,
     nowMs: Date.parse(START_TIME),
@@ -115,6 +102,27 @@ export function createTestServer() {
     async readProfile(userId) {
       return (await firestore.doc(`users/${userId}`).get()).data();
     },
+  };
+  return server;
+}
+
+/**
+ * Returns an in-process server on an emulator project of its own. Scheduled jobs and scans
+ * therefore see only this server's data.
+ */
+export function createTestServer() {
+  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+  if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set');
+  }
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const app = initializeApp({ projectId }, projectId);
+  const firestore = getFirestore(app);
+  const auth = getAuth(app);
+
+  const server = createInProcessServer({ firestore, auth });
+  return Object.assign(server, {
+    projectId,
 
     async clearFirestore() {
       const path = `emulator/v1/projects/${projectId}/databases/(default)/documents`;
@@ -126,8 +134,7 @@ export function createTestServer() {
       await firestore.terminate();
       await deleteApp(app);
     },
-  };
-  return server;
+  });
 }
 
 /** Resolves with 'ok', or with the code of the error that `promise` rejects with. */
