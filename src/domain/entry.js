@@ -4,10 +4,12 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import { hasNoteConflict } from './noteConflict';
 import { applyChanges, hasAtomicChange, RECORD_TYPES } from './recordTypes';
 
 // Transitions of a stored entry, `{ record, pending, local, lastMutationId }`. `record` includes
 // the unsent edits; `pending.fieldMutationIds` maps each edited field to the mutation that set it.
+// `pending.conflictingNote` is the server's version once it is known to refuse the unsent content.
 
 export function createEntry(record) {
   return { record, pending: null, local: {}, lastMutationId: 0 };
@@ -41,13 +43,8 @@ function replacePending(entry, pendingChanges) {
   return { ...entry, pending: hasWork ? pending : null };
 }
 
-export function hasPendingAtomicChange(type, entry) {
+function hasPendingAtomicChange(type, entry) {
   return entry.pending !== null && hasAtomicChange(type, entry.pending.fieldMutationIds);
-}
-
-/** Returns whether the entry holds note content that only a conflict copy may replace. */
-export function hasUnsentNoteContent(type, entry) {
-  return type === 'note' && hasPendingAtomicChange(type, entry) && !entry.pending.isDeletion;
 }
 
 export function applyEdit(type, entry, { changes, baseRevision, deviceId, updatedAt }) {
@@ -89,13 +86,6 @@ export function setMutationError(entry, error) {
   return replacePending(entry, { error });
 }
 
-export function discardPendingAtomicChange(type, entry) {
-  const { atomicFields } = RECORD_TYPES[type];
-  return replacePending(entry, {
-    fieldMutationIds: omit(entry.pending.fieldMutationIds, atomicFields),
-  });
-}
-
 function clearAcknowledgedFields(entry, appliedId) {
   if (entry.pending === null) {
     return entry;
@@ -109,6 +99,19 @@ function getPendingChanges({ record, pending }) {
   return pick(record, Object.keys(pending?.fieldMutationIds ?? {}));
 }
 
+function markNoteConflict(type, entry, serverRecord, deviceId) {
+  const isConflict =
+    type === 'note' &&
+    hasPendingAtomicChange(type, entry) &&
+    hasNoteConflict(serverRecord, { deviceId, baseRevision: entry.pending.baseRevision });
+  return isConflict ? replacePending(entry, { conflictingNote: serverRecord }) : entry;
+}
+
+/** Returns whether the entry holds note content that must move to a conflict copy. */
+export function needsConflictCopy(entry) {
+  return Boolean(entry?.pending?.conflictingNote) && !entry.pending.isDeletion;
+}
+
 /** Returns the entry with `serverRecord` under its unacknowledged edits, or null when deleted. */
 export function mergeServerRecord(type, entry, serverRecord, deviceId) {
   if (entry === null) {
@@ -117,25 +120,36 @@ export function mergeServerRecord(type, entry, serverRecord, deviceId) {
   if (serverRecord.revision < entry.record.revision) {
     return entry;
   }
-  const nextEntry = clearAcknowledgedFields(entry, serverRecord.mutationIds?.[deviceId] ?? 0);
+  const acknowledgedEntry = clearAcknowledgedFields(
+    entry,
+    serverRecord.mutationIds?.[deviceId] ?? 0,
+  );
+  const nextEntry = markNoteConflict(type, acknowledgedEntry, serverRecord, deviceId);
   if (serverRecord.deletedAt) {
-    return hasUnsentNoteContent(type, nextEntry) ? entry : null;
+    return needsConflictCopy(nextEntry) ? nextEntry : null;
   }
   const record = { ...serverRecord, ...getPendingChanges(nextEntry) };
   const mergedEntry = { ...nextEntry, record };
   return isEqual(mergedEntry, entry) ? entry : mergedEntry;
 }
 
+/** Replaces the unsent content of a note with that of its `conflictingNote`. */
+export function adoptConflictingNote(entry, deviceId) {
+  const { conflictingNote, ...pending } = entry.pending;
+  const fieldMutationIds = omit(pending.fieldMutationIds, RECORD_TYPES.note.atomicFields);
+  const entryWithoutContent = replacePending({ ...entry, pending }, { fieldMutationIds });
+  return mergeServerRecord('note', entryWithoutContent, conflictingNote, deviceId);
+}
+
 /** Returns the callable and its input that send the entry's pending change. */
 export function getMutationCall(type, entry, deviceId) {
   const { saveFunction, deleteFunction } = RECORD_TYPES[type];
-  const input = {
-    id: entry.record.id,
-    deviceId,
-    mutationId: entry.lastMutationId,
-    baseRevision: entry.pending.baseRevision,
-  };
-  return entry.pending.isDeletion
+  const { baseRevision, fieldMutationIds, isDeletion } = entry.pending;
+  const input = { id: entry.record.id, deviceId, mutationId: entry.lastMutationId, baseRevision };
+  return isDeletion
     ? { name: deleteFunction, input }
-    : { name: saveFunction, input: { ...input, changes: getPendingChanges(entry) } };
+    : {
+        name: saveFunction,
+        input: { ...input, changes: getPendingChanges(entry), fieldMutationIds },
+      };
 }

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 import sumBy from 'lodash/sumBy';
 import { createStore } from 'zustand/vanilla';
 import {
@@ -42,16 +43,20 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
   }
 
   /**
-   * `baseRevision` is the revision that the user was editing, `local` is merged into the
+   * Throws `conflict` when the record no longer has `expectedFields`. `local` is merged into the
    * device-only fields, and `isHeld` keeps a note on the device until it is locked.
    */
-  async function saveRecord(type, id, changes, { local, baseRevision, isHeld = false } = {}) {
+  async function saveRecord(type, id, changes, options = {}) {
+    const { local, baseRevision, expectedFields = {}, isHeld = false } = options;
     const updatedAt = new Date(clock.getNowMs()).toISOString();
     await recordStore.updateEntry(type, id, (storedEntry) => {
       if (storedEntry?.pending?.isDeletion) {
         throw new AppError('not-found', `The ${type} with id ${id} is deleted`);
       }
       const entry = storedEntry ?? createNewEntry(type, id, changes, updatedAt);
+      if (!isMatch(entry.record, expectedFields)) {
+        throw new AppError('conflict', `The ${type} with id ${id} differs from expectedFields`);
+      }
       const editedEntry = applyEdit(type, entry, { changes, baseRevision, deviceId, updatedAt });
       return replaceLocal(isHeld ? markHeld(editedEntry) : editedEntry, {
         ...entry.local,

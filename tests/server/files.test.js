@@ -161,6 +161,19 @@ describe('replaceFile', () => {
     await expectRefusal(owner.call('replaceFile', buildReplaceInput(file)), 'upload-incomplete');
   });
 
+  test('a late first attempt does not undo a later replacement', async () => {
+    const lateFile = await owner.upload(buildFile(address));
+    const { fileKey } = await owner.attachFile(address);
+
+    const lateCall = owner.call(
+      'replaceFile',
+      buildReplaceInput(lateFile, { expectedFileKey: null }),
+    );
+
+    await expectRefusal(lateCall, 'file-replaced', { fileKey });
+    expect(await readDocument()).toMatchObject({ fileKey });
+  });
+
   test('a late retry does not undo a later replacement, even after the clean-up', async () => {
     const first = await owner.attachFile(address);
     await owner.attachFile(address);

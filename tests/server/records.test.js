@@ -95,6 +95,20 @@ describe('mutations', () => {
     expect(await owner.readRecord('a')).toMatchObject({ title: 'From B', revision: 3 });
   });
 
+  test('a field that a later mutation repeats is not applied again', async () => {
+    await owner.save('item', 'a', { title: 'First' }, { mutationId: 10 });
+    await owner.save('item', 'a', { title: 'From B' }, PHONE_B);
+
+    const { record } = await owner.save(
+      'item',
+      'a',
+      { title: 'First', description: 'Second' },
+      { mutationId: 11, fieldMutationIds: { title: 10, description: 11 } },
+    );
+
+    expect(record).toMatchObject({ title: 'From B', description: 'Second' });
+  });
+
   test('concurrent edits are both applied', async () => {
     await Promise.all([
       owner.save('item', 'a', { title: 'From A' }),

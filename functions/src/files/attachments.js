@@ -64,6 +64,14 @@ function wasAttached(file) {
   return file !== null && file.state !== 'unattached';
 }
 
+function assertExpectedFile({ fileKey }, { expectedFileKey = fileKey }) {
+  if (fileKey !== expectedFileKey) {
+    throw new AppError('file-replaced', `fileKey ${fileKey} is not ${expectedFileKey}`, {
+      details: { fileKey },
+    });
+  }
+}
+
 function toReplaceResult({ role, ownerProfile }, entry) {
   return role === 'owner'
     ? { record: entry.record }
@@ -84,6 +92,7 @@ async function attachFiles(transaction, context, input, verifiedFiles) {
   if (changedKey) {
     throw createIncompleteError(changedKey);
   }
+  assertExpectedFile(access.entry.record, input);
 
   const isOwner = access.role === 'owner';
   const entry = await writeFileChanges(transaction, context, {
@@ -107,7 +116,9 @@ async function attachFiles(transaction, context, input, verifiedFiles) {
 
 /**
  * Points a document at a verified upload: its first file or a replacement. A `fileKey` that was
- * attached before changes nothing, so a late retry cannot undo a later replacement.
+ * attached before changes nothing, so a late retry cannot undo a later replacement. Neither can a
+ * late first attempt: its `expectedFileKey` is outdated, and only a caller that still waits repeats
+ * the call with the key in the `file-replaced` error.
  */
 export async function replaceFile(input, context) {
   const { firestore } = context;

@@ -8,11 +8,11 @@ import { toTimestamp } from '../common/timestamps';
 
 const INITIAL_ENTRY_FIELDS = {
   document: { commentCount: 0, commentSequence: 0, replacedById: null, cleanUpAt: null },
-  note: { contentRevisions: {} },
 };
 
 const INITIAL_RECORD_FIELDS = {
   folder: { system: false },
+  note: { contentRevisions: {} },
   document: {
     status: 'uploading',
     fileKey: null,

@@ -1,4 +1,5 @@
 import { AppError } from '../../../src/domain/errors';
+import { hasNoteConflict } from '../../../src/domain/noteConflict';
 import { applyChanges, hasAtomicChange, RECORD_TYPES } from '../../../src/domain/recordTypes';
 import { SYSTEM_FOLDERS } from '../../../src/domain/schemas/folder';
 import { assertOwnProfileActive } from '../account/profiles';
@@ -28,13 +29,11 @@ function isMutationApplied({ mutationIds }, { deviceId, mutationId }) {
   return Object.hasOwn(mutationIds, deviceId) && mutationId <= mutationIds[deviceId];
 }
 
-function hasNoteConflict(entry, { deviceId, baseRevision }) {
-  return (
-    !isEntryLive(entry) ||
-    Object.entries(entry.contentRevisions).some(
-      ([writerId, revision]) => writerId !== deviceId && revision > baseRevision,
-    )
-  );
+/** A mutation repeats the fields of unacknowledged ones, and those must not apply a second time. */
+function getUnappliedChanges(record, { deviceId, changes, fieldMutationIds = {} }) {
+  const isUnapplied = ([field]) =>
+    !isMutationApplied(record, { deviceId, mutationId: fieldMutationIds[field] });
+  return Object.fromEntries(Object.entries(changes).filter(isUnapplied));
 }
 
 /** Runs `applyMutation` in a transaction, unless the record already includes `mutation`. */
@@ -60,13 +59,13 @@ function runMutation(type, mutation, { firestore, userId, nowMs }, applyMutation
 /** Merges `mutation.changes` into the caller's record, creating it if the id is new. */
 export function saveRecord(type, mutation, context) {
   const { firestore, nowMs } = context;
-  const { deviceId, changes } = mutation;
-  assertAtomicFieldsComplete(type, changes);
-  const isNoteContentChange = type === 'note' && hasAtomicChange(type, changes);
+  assertAtomicFieldsComplete(type, mutation.changes);
 
   return runMutation(type, mutation, context, (state) => {
     const { transaction, profile, entry, mutationIds, isNew } = state;
-    if (isNoteContentChange && hasNoteConflict(entry, mutation)) {
+    const changes = getUnappliedChanges(entry.record, mutation);
+    const isNoteContentChange = type === 'note' && hasAtomicChange(type, changes);
+    if (isNoteContentChange && hasNoteConflict(entry.record, mutation)) {
       return { record: entry.record, isConflict: true };
     }
     if (!isEntryLive(entry)) {
@@ -76,16 +75,19 @@ export function saveRecord(type, mutation, context) {
     if (isNew) {
       assertWithinLimit('accountRecordCount', profile.recordCount + 1);
     }
-    const changedEntry = {
-      ...entry,
-      record: { ...entry.record, ...fields, mutationIds, updatedAt: toTimestamp(nowMs) },
+    const { contentRevisions, revision } = entry.record;
+    const changedRecord = {
+      ...entry.record,
+      ...fields,
+      mutationIds,
+      updatedAt: toTimestamp(nowMs),
       ...(isNoteContentChange && {
-        contentRevisions: { ...entry.contentRevisions, [deviceId]: entry.record.revision + 1 },
+        contentRevisions: { ...contentRevisions, [mutation.deviceId]: revision + 1 },
       }),
     };
     const { record } = writeEntry(transaction, firestore, {
       profile,
-      entry: changedEntry,
+      entry: { ...entry, record: changedRecord },
       addedRecordCount: isNew ? 1 : 0,
     });
     return { record };

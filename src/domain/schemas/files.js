@@ -25,6 +25,7 @@ export const replaceFileRequestSchema = documentAddressSchema
     previewKey: fileKeySchema.nullable(),
     thumbnailKey: fileKeySchema.nullable(),
     pageCount: z.int().min(1).nullable(),
+    expectedFileKey: fileKeySchema.nullable().optional(),
   })
   .refine(
     ({ fileKey, previewKey, thumbnailKey }) => ![previewKey, thumbnailKey].includes(fileKey),

@@ -14,9 +14,13 @@ export const deleteRecordRequestSchema = z.strictObject({
   baseRevision: z.int().min(0),
 });
 
-/** `changes` is validated together with the stored record, by `applyChanges`. */
+/**
+ * `changes` is validated together with the stored record, by `applyChanges`. `fieldMutationIds`
+ * names the mutation that made each change; by default that is `mutationId`.
+ */
 export const saveRecordRequestSchema = deleteRecordRequestSchema.extend({
   changes: z.record(z.string(), z.unknown()),
+  fieldMutationIds: z.record(z.string(), z.int().min(0)).optional(),
 });
 
 export const listChangesRequestSchema = z.strictObject({ cursor: z.int().min(0) });

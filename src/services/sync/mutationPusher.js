@@ -1,4 +1,4 @@
-import { getMutationCall, setMutationError } from '../../domain/entry';
+import { getMutationCall, needsConflictCopy, setMutationError } from '../../domain/entry';
 import { isTransientError } from '../../domain/errors';
 import { resolveNoteConflict } from './noteConflicts';
 
@@ -38,6 +38,11 @@ export function createMutationPusher(context) {
     if (!isSendable(type, entry)) {
       return;
     }
+    // The server would refuse this content, which may be the plaintext of a note now locked.
+    if (needsConflictCopy(entry)) {
+      await resolveNoteConflict(context, id);
+      return;
+    }
     const { name, input } = getMutationCall(type, entry, deviceId);
     let result;
     try {
@@ -50,27 +55,23 @@ export function createMutationPusher(context) {
       await updateMutationError(type, id, input.mutationId, { code, details });
       return;
     }
-    if (result.isConflict) {
-      await resolveNoteConflict(context, result.record);
-    } else {
-      await records.applyServerRecord(type, result.record);
-    }
+    await records.applyServerRecord(type, result.record);
   }
 
   /**
-   * Sends until nothing is sendable, then throws the first failure that a retry can fix. Calls are
-   * sequential because every write locks the account's sequence number.
+   * Sends until no entry that `isIncluded` is sendable, then throws the first failure that a retry
+   * can fix. Calls are sequential because every write locks the account's sequence number.
    */
-  async function pushMutations() {
+  async function pushMutations(isIncluded = () => true) {
     const errors = [];
-    let batch = listSendableEntries();
+    let batch = listSendableEntries().filter(isIncluded);
     while (batch.length > 0 && errors.length === 0) {
       for (const { type, id } of batch) {
         if (errors.length < MAX_FAILURE_COUNT) {
           await pushMutation(type, id).catch((error) => errors.push(error));
         }
       }
-      batch = listSendableEntries();
+      batch = listSendableEntries().filter(isIncluded);
     }
     if (errors.length > 0) {
       throw errors[0];

@@ -1,41 +1,67 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import {
-  discardPendingAtomicChange,
-  hasUnsentNoteContent,
-  mergeServerRecord,
+  adoptConflictingNote,
+  applyEdit,
+  createEntry,
+  markHeld,
+  needsConflictCopy,
 } from '../../domain/entry';
 import { pickWritableFields } from '../../domain/recordTypes';
 import { NOTE_CONTENT_FIELDS } from '../../domain/schemas/note';
+
+const COPY_ID_LENGTH = 32;
 
 function hasSameContent(note, otherNote) {
   return isEqual(pick(note, NOTE_CONTENT_FIELDS), pick(otherNote, NOTE_CONTENT_FIELDS));
 }
 
-/** Saves this device's content as a conflict copy, then adopts `serverNote`. */
-export async function resolveNoteConflict({ recordStore, records, crypto, deviceId }, serverNote) {
-  const originalId = serverNote.id;
-  const entry = recordStore.getEntry('note', originalId);
-  if (entry === null || !hasUnsentNoteContent('note', entry)) {
-    return;
+/** The id depends on the unsent version, so a repeat after an interruption finds its copy. */
+function getCopyId({ crypto, deviceId }, { record, pending }) {
+  const version = `${deviceId}/${record.id}/${pending.fieldMutationIds.body}`;
+  return crypto.computeSha256(new TextEncoder().encode(version)).slice(0, COPY_ID_LENGTH);
+}
+
+function createCopyEntry(copyId, { record, pending }, deviceId) {
+  const { ownerId, updatedAt } = record;
+  const emptyEntry = createEntry({ id: copyId, ownerId, revision: 0, createdAt: updatedAt });
+  const changes = { ...pickWritableFields('note', record), conflictOf: record.id };
+  const entry = applyEdit('note', emptyEntry, { changes, deviceId, updatedAt });
+  return pending.conflictingNote.locked && !record.locked ? markHeld(entry) : entry;
+}
+
+/**
+ * Moves this device's content of the note `originalId` to a conflict copy and adopts the server's.
+ * If the content changes before the writes start, it does nothing and the conflict remains.
+ */
+export async function resolveNoteConflict(context, originalId) {
+  const { recordStore, records, deviceId } = context;
+  const getOriginal = () => recordStore.getEntry('note', originalId);
+  const copyId = getCopyId(context, getOriginal());
+  const isCurrent = (entry) => needsConflictCopy(entry) && getCopyId(context, entry) === copyId;
+  const isDistinct = ({ record, pending }) => !hasSameContent(record, pending.conflictingNote);
+
+  function createCopy() {
+    const original = getOriginal();
+    return isCurrent(original) && isDistinct(original)
+      ? createCopyEntry(copyId, original, deviceId)
+      : null;
   }
-  const localNote = entry.record;
-  if (!hasSameContent(localNote, serverNote)) {
-    const copyId = crypto.createId();
-    await records.saveRecord(
-      'note',
-      copyId,
-      { ...pickWritableFields('note', localNote), conflictOf: originalId },
-      { isHeld: serverNote.locked === true && !localNote.locked },
-    );
-    records.announceConflict({ originalId, copyId });
-  }
-  await recordStore.updateEntry('note', originalId, (latestEntry) => {
-    // Content saved since the copy was made stays pending and gets its own copy.
-    if (!latestEntry?.pending || !hasSameContent(latestEntry.record, localNote)) {
-      return latestEntry;
+
+  function adoptServerContent(original) {
+    const copy = recordStore.getEntry('note', copyId);
+    if (!isCurrent(original) || (copy === null && isDistinct(original))) {
+      return original;
     }
-    const entryWithoutContent = discardPendingAtomicChange('note', latestEntry);
-    return mergeServerRecord('note', entryWithoutContent, serverNote, deviceId);
-  });
+    if (copy !== null && hasSameContent(copy.record, original.record)) {
+      records.announceConflict({ originalId, copyId });
+    }
+    return adoptConflictingNote(original, deviceId);
+  }
+
+  // Queued together, so that no save of an open editor comes between the two writes.
+  await Promise.all([
+    recordStore.updateEntry('note', copyId, (copy) => copy ?? createCopy()),
+    recordStore.updateEntry('note', originalId, adoptServerContent),
+  ]);
 }

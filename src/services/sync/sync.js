@@ -36,9 +36,18 @@ export function createSync(context) {
       throw new AppError('offline', 'The device has no network connection');
     }
     store.setState({ status: 'syncing' });
-    // Pulling first acknowledges mutations whose response was lost. Resending their fields with a
-    // later edit would overwrite what other devices have written since.
-    await puller.pullChanges();
+    // Pulling first reveals that a note was locked elsewhere before its plaintext would be sent.
+    try {
+      await puller.pullChanges();
+    } catch (error) {
+      // A full disk must not keep edits from the server, nor deletions, which free space once sent.
+      if (error.code === 'storage-full') {
+        await pusher.pushMutations(
+          ({ type, entry }) => type !== 'note' || entry.pending.isDeletion,
+        );
+      }
+      throw error;
+    }
     store.setState({ hasSyncedOnce: true });
     await pusher.pushMutations();
   }

@@ -122,6 +122,20 @@ describe('failures', () => {
     expect(account.sync.store.getState()).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
   });
 
+  it('sends a saved change while a full disk refuses the pulled ones', async () => {
+    const account = await createSyncedAccount();
+    account.network.setOnline(false);
+    await account.records.saveRecord('document', 'passport', { title: 'Visa' });
+    account.api.handlers.listChanges = () => ({ changes: [], cursor: 2, hasMore: false });
+    account.storage.setFull(true);
+
+    account.network.setOnline(true);
+    await account.sync.run();
+
+    expect(listCallNames(account)).toContain('saveDocument');
+    expect(account.sync.store.getState().error.code).toBe('storage-full');
+  });
+
   it('restores a corrupt entry from the server', async () => {
     const first = await createSyncedAccount();
     first.storage.rows.set('valise/user-1/document/passport', '1:AAAA');

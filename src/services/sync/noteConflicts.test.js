@@ -1,0 +1,96 @@
+import { createTestAccount } from '../../../tests/support/createTestAccount';
+import { buildNoteFields } from '../../../tests/support/recordFields';
+
+const NOTE = {
+  ...buildNoteFields({ body: 'Lisbon' }),
+  id: 'trip',
+  revision: 1,
+  mutationIds: {},
+  contentRevisions: { other: 1 },
+};
+const LOCKED_NOTE = {
+  ...NOTE,
+  body: 'AAAA',
+  locked: true,
+  lockType: 'password',
+  salt: 'AAAA',
+  kdf: { algorithm: 'PBKDF2-SHA256', iterations: 100_000 },
+  revision: 2,
+  contentRevisions: { other: 2 },
+};
+
+function serveNote({ api }, record) {
+  api.handlers.listChanges = ({ cursor }) => ({
+    changes: cursor < record.revision ? [{ type: 'note', record }] : [],
+    cursor: record.revision,
+    hasMore: false,
+  });
+}
+
+async function syncOnline({ network, sync }) {
+  network.setOnline(true);
+  await sync.run();
+}
+
+/** Resolves with an offline account whose unsent text is for a note that is now locked. */
+async function createConflict() {
+  const account = await createTestAccount();
+  serveNote(account, NOTE);
+  await account.sync.run();
+  account.network.setOnline(false);
+  await account.records.saveRecord('note', 'trip', { body: 'Lisbon seat 22C' });
+  serveNote(account, LOCKED_NOTE);
+  return account;
+}
+
+function expectResolvedConflict({ recordStore }) {
+  expect(recordStore.listRecords('note')).toHaveLength(2);
+  expect(recordStore.getRecord('note', 'trip')).toMatchObject({ body: 'AAAA', isPending: false });
+  expect(recordStore.listRecords('note')).toContainEqual(
+    expect.objectContaining({ body: 'Lisbon seat 22C', conflictOf: 'trip', isHeld: true }),
+  );
+}
+
+it('sends no plaintext of a note that the pull shows as locked', async () => {
+  const account = await createConflict();
+
+  await syncOnline(account);
+
+  expectResolvedConflict(account);
+  expect(JSON.stringify(account.api.calls)).not.toContain('22C');
+});
+
+it('makes one copy when it is interrupted between its two writes', async () => {
+  const interruptedAccount = await createConflict();
+  const { storage } = interruptedAccount;
+  storage.interceptWrites((key) => {
+    if (key.includes('/note/') && !key.endsWith('/trip')) {
+      storage.interceptWrites(() => storage.setFull(true));
+    }
+  });
+  await syncOnline(interruptedAccount);
+  expect(interruptedAccount.sync.store.getState().error.code).toBe('storage-full');
+  storage.interceptWrites(null);
+  storage.setFull(false);
+
+  const account = await interruptedAccount.restart();
+  await account.sync.run();
+
+  expectResolvedConflict(account);
+});
+
+it('refuses a save that was queued for the content that has moved to the copy', async () => {
+  const account = await createConflict();
+  const options = { expectedFields: { body: 'Lisbon seat 22C' } };
+  let savedCode;
+  account.records.subscribeToConflicts(() => {
+    savedCode = account.records
+      .saveRecord('note', 'trip', { body: 'Lisbon seat 22D' }, options)
+      .catch((error) => error.code);
+  });
+
+  await syncOnline(account);
+
+  expect(await savedCode).toBe('conflict');
+  expectResolvedConflict(account);
+});
