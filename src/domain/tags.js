@@ -6,7 +6,7 @@ export function getTagKey(tag) {
 }
 
 /** Returns typed `text` without a leading `#` or surplus whitespace. */
-export function normalizeTag(text) {
+function normalizeTag(text) {
   return text
     .normalize('NFC')
     .replace(/^[\s#]+/, '')

@@ -84,10 +84,6 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
     return value.includes('T') ? `${dateText}, ${formatTime(value)}` : dateText;
   }
 
-  function formatNumber(number) {
-    return getNumberFormatter(languageTag).format(number);
-  }
-
   function formatFileSize(byteCount) {
     let size = Math.ceil(byteCount / 1024);
     let unitIndex = 0;
@@ -95,7 +91,9 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
       size /= 1024;
       unitIndex += 1;
     }
-    return i18n.t(`common.units.${FILE_SIZE_UNITS[unitIndex]}`, { size: formatNumber(size) });
+    return i18n.t(`common.units.${FILE_SIZE_UNITS[unitIndex]}`, {
+      size: getNumberFormatter(languageTag).format(size),
+    });
   }
 
   return {
@@ -109,7 +107,6 @@ export function createFormat({ languageTag, uses24HourClock, timeZone, currentDa
     formatInstantDate: (instant) => formatRelativeDate(getWallClock(instant)),
     formatDuration,
     formatFileSize,
-    formatNumber,
   };
 }
 
@@ -122,9 +119,4 @@ export function readFormatSettings({ clock, locale }) {
     timeZone,
     currentDate: getLocalDate(clock.getNowMs(), timeZone),
   };
-}
-
-/** Returns formatters for the device's current date, zone and locale. */
-export function createDeviceFormat(dependencies) {
-  return createFormat(readFormatSettings(dependencies));
 }

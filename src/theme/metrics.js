@@ -36,7 +36,6 @@ export const sizes = {
   switchHeight: 30,
   pinnedCardWidth: 156,
   pinnedCardHeight: 108,
-  heroHeight: 160,
   previewHeight: 196,
   fabSize: 56,
   tabBarHeight: 50,

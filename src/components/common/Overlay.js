@@ -1,21 +1,23 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { useContext, useEffect, useLayoutEffect } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useTheme } from '../../hooks/useTheme';
 import { TRANSITION_DURATION_MS } from '../../theme';
-import { OverlayCountContext } from './OverlayProvider';
+import { OverlayStackContext } from './OverlayProvider';
 import ThemeScope from './ThemeScope';
 
 /**
  * The modal layer under a sheet or dialog. It is a portal and not a native `Modal`, so that
- * overlays can stack on iOS and the app lock and toasts can cover them.
+ * overlays can stack on iOS and the app lock and toasts can cover them. What lies beneath is
+ * `aria-hidden`; `aria-modal` would hide the toast as well.
  */
 export default function Overlay({ label, onClose, children }) {
   const { colors, isDark } = useTheme();
-  const setOverlayCount = useContext(OverlayCountContext);
+  const id = useId();
+  const { overlayIds, setOverlayIds } = useContext(OverlayStackContext);
   const navigation = useContext(NavigationContext);
   useHardwareBack(onClose);
 
@@ -24,15 +26,15 @@ export default function Overlay({ label, onClose, children }) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, id]);
+    return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setOverlayIds]);
 
   return (
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-hidden={overlayIds.slice(0, -1).includes(id)}
         aria-label={label}
         onAccessibilityEscape={() => onClose()}
         style={StyleSheet.absoluteFill}

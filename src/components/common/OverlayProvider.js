@@ -1,21 +1,22 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Holds the setter of the number of open overlays. */
-export const OverlayCountContext = createContext(null);
+/** Holds the ids of the open overlays, lowest first, and their setter. */
+export const OverlayStackContext = createContext(null);
 
 /** Hosts sheets and dialogs above `children`, which screen readers skip while one is open. */
 export default function OverlayProvider({ children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
+  const overlayStack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={overlayStack}>
       <PortalProvider>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
       </PortalProvider>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import ButtonRow from './ButtonRow';
 import SheetBackground from './SheetBackground';
 import SheetHandle from './SheetHandle';
 import SheetHeader from './SheetHeader';
+import { SheetSettledContext } from './sheetSettledContext';
 
 const LIST_SNAP_POINTS = ['100%'];
 const HEADER_INDEXES = [0];
@@ -25,6 +27,8 @@ export default function SheetPanel({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isSettled, setIsSettled] = useState(false);
+  const content = <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>;
   const bottomPadding = { paddingBottom: insets.bottom + spacing.md };
   const header = title ? (
     <SheetHeader title={title} subtitle={subtitle} leading={leading} onClose={onClose} />
@@ -51,12 +55,13 @@ export default function SheetPanel({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+        onChange={() => setIsSettled(true)}
         onClose={() => onClose()}
       >
         {isList ? (
           <View style={[styles.list, bottomPadding]}>
             {header}
-            <View style={styles.list}>{children}</View>
+            <View style={styles.list}>{content}</View>
             {footer && <ButtonRow style={styles.listFooter}>{footer}</ButtonRow>}
           </View>
         ) : (
@@ -66,7 +71,7 @@ export default function SheetPanel({
           >
             {header}
             <View style={[styles.content, bottomPadding]}>
-              {children}
+              {content}
               {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
             </View>
           </BottomSheetScrollView>

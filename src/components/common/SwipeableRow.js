@@ -18,12 +18,18 @@ export default function SwipeableRow({ recyclingKey, actions, children }) {
   const swipeableRef = useRef(null);
   // Buttons are mounted only for the row being swiped, which keeps long lists light.
   const [swipedKey, setSwipedKey] = useState(null);
+  const isSwiped = swipedKey === recyclingKey;
+  if (swipedKey !== null && !isSwiped) {
+    setSwipedKey(null);
+  }
 
   useEffect(() => {
-    if (swipedKey !== null && swipedKey !== recyclingKey) {
-      swipeableRef.current?.reset();
+    if (!isSwiped) {
+      return undefined;
     }
-  }, [swipedKey, recyclingKey]);
+    const swipeable = swipeableRef.current;
+    return () => swipeable.reset();
+  }, [isSwiped]);
 
   function runAction(action) {
     swipeableRef.current?.close();
@@ -33,7 +39,7 @@ export default function SwipeableRow({ recyclingKey, actions, children }) {
   function renderActions() {
     return (
       <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-        {swipedKey === recyclingKey &&
+        {isSwiped &&
           actions.map(({ tone = 'accent', ...action }) => (
             <Touchable
               key={action.name}
@@ -50,7 +56,9 @@ export default function SwipeableRow({ recyclingKey, actions, children }) {
     );
   }
 
-  const accessibilityProps = {
+  const rowProps = {
+    // Releasing a swipe must not also press the row.
+    disabled: isSwiped,
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
@@ -65,7 +73,7 @@ export default function SwipeableRow({ recyclingKey, actions, children }) {
       onSwipeableClose={() => setSwipedKey(null)}
       childrenContainerStyle={{ backgroundColor: colors.card }}
     >
-      {children(accessibilityProps)}
+      {children(rowProps)}
     </Swipeable>
   );
 }

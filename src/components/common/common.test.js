@@ -187,6 +187,18 @@ describe('Sheet', () => {
     expect(screen.queryByText('Screen')).toBeNull();
   });
 
+  it('exposes only the top one of two stacked sheets', async () => {
+    await renderWithProviders(
+      <Sheet isOpen title="Quiet hours" onClose={jest.fn()}>
+        <DateField mode="time" label="From" value="22:00" onChange={jest.fn()} />
+      </Sheet>,
+    );
+
+    pressButton(/^From/);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('From');
+  });
+
   it('consumes Android Back to close itself', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
