@@ -24,7 +24,10 @@ export default function FileView({ document, onSwipe }) {
   const { colors } = useTheme();
   const file = getDisplayedFile(document);
   const previewUri = usePreviewUri(document);
-  const previewGate = usePreviewGate(Boolean(file?.previewKey));
+  const previewGate = usePreviewGate({
+    hasPreview: Boolean(file?.previewKey),
+    isLoaded: previewUri !== null,
+  });
   const fileState = useFileState(document);
   const page = useViewerPage(document, { onSwipe });
   useRetryOnRecovery(page, fileState);
