@@ -30,7 +30,7 @@ export default function DocumentSummary({ document }) {
       </View>
       {Boolean(document.expiryDate || tagsText) && (
         <View style={styles.labels}>
-          <ExpiryBadge expiryDate={document.expiryDate} isValidShown />
+          <ExpiryBadge expiryDate={document.expiryDate} />
           <Text variant="bodySmall" color="accent" style={styles.tags}>
             {tagsText}
           </Text>
