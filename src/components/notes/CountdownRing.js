@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { UNLOCK_WAIT_MS } from '../../domain/noteLock';
 import { useTheme } from '../../hooks/useTheme';
+import { spacing } from '../../theme';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 
@@ -55,6 +56,7 @@ const styles = StyleSheet.create({
   container: {
     width: SIZE,
     height: SIZE,
+    marginTop: spacing.md,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { unlockFormSchema } from '../../domain/noteLock';
 import { useUnlock } from '../../hooks/notes/useUnlock';
+import { spacing } from '../../theme';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ControlledTextField from '../common/ControlledTextField';
@@ -120,6 +121,6 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  emblem: { alignItems: 'center' },
+  emblem: { alignItems: 'center', marginTop: spacing.sm },
   unlockButton: { flexGrow: 1.4 },
 });

@@ -123,6 +123,19 @@ const detailScenes = [
       await app.navigate('/item/long');
     },
   },
+  {
+    name: 'item-detail-refused',
+    account: 'empty',
+    async prepare(app) {
+      const error = { status: 'PERMISSION_DENIED', details: { code: 'permission-denied' } };
+      await app.page.route('**/functions/saveItem', (route) =>
+        route.fulfill({ status: 403, json: { error } }),
+      );
+      await saveItem(app, 'refused', { title: 'Order euros' });
+      await app.navigate('/item/refused');
+      await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
   { name: 'item-detail-not-found', path: '/item/unknown' },
 ];
 

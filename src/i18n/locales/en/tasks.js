@@ -14,7 +14,7 @@ export default {
     doneTitle: 'Nothing done yet',
     done: 'Tasks that you check off appear here.',
     tagTitle: 'Nothing here with #{{tag}}',
-    tag: 'Look in another list, or show everything again.',
+    tag: 'Try another list, or clear the tag.',
     clearTag: 'Show all tags',
   },
   nextUp: { label: 'Next up · {{when}}', details: 'View details' },
