@@ -233,6 +233,15 @@ describe('the detail screen', () => {
     expect(await screen.findByRole('button', { name: 'Reopen' })).toBeOnTheScreen();
   });
 
+  test('Delete returns to the list and offers Undo', async () => {
+    const app = await launchWithItems({ pack: PACK });
+    await pressControl(/^Pack/);
+    await pressControl('Delete');
+    await waitFor(() => expect(app.getPathname()).toBe('/tasks'));
+    await pressControl('Undo');
+    expect(await findRow(/^Pack/)).toBeOnTheScreen();
+  });
+
   test('an unknown id shows the not-found state', async () => {
     await launchWithItems({}, '/item/unknown');
     expect(await screen.findByText('This task or event is gone')).toBeOnTheScreen();

@@ -4,7 +4,6 @@ import { getAgendaEntry } from '../../domain/agenda';
 import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useFormat } from '../../hooks/useFormat';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useRecord } from '../../hooks/useRecords';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -20,21 +19,15 @@ import ItemSummary from './ItemSummary';
 import LinkedDocumentCard from './LinkedDocumentCard';
 import { openDocumentViewer } from './openDocumentViewer';
 
-export default function ItemDetail({ item }) {
+export default function ItemDetail({ item, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const goBack = useGoBack();
-  const { setTaskDone, deleteItem } = useItemActions();
+  const { setTaskDone } = useItemActions();
   const document = useRecord('document', item.linkedDocumentId);
   const { occurrence, status } = getAgendaEntry(item, useCurrentTime());
   const isTask = item.kind === 'task';
   const isDone = status === 'done';
   const openForm = () => router.navigate({ pathname: '/item/form', params: { id: item.id } });
-
-  function deleteAndLeave() {
-    goBack();
-    deleteItem(item);
-  }
 
   const header = (
     <StackHeader title={t(`tasks.kinds.${item.kind}`)}>
@@ -42,7 +35,7 @@ export default function ItemDetail({ item }) {
         icon="trash-outline"
         color="danger"
         label={t('common.delete')}
-        onPress={deleteAndLeave}
+        onPress={onDelete}
       />
     </StackHeader>
   );

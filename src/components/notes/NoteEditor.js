@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,7 +26,10 @@ export default function NoteEditor({ initialId }) {
   const goBack = useGoBack();
   const deleteWithUndo = useDeleteWithUndo();
   const textInputRef = useRef(null);
-  const { editor, note, isNew } = useNoteEditor(initialId);
+  const { editor, note: storedNote, isNew } = useNoteEditor(initialId);
+  // Keeps the content on screen from the deletion until the screen has closed.
+  const [deletedNote, setDeletedNote] = useState(null);
+  const note = storedNote ?? deletedNote;
   const title = useStore(editor.store, (state) => state.metadata.title);
   const isConcealed = useStore(editor.store, (state) => state.isConcealed);
   const hasSaveError = useStore(editor.store, (state) => state.saveError !== null);
@@ -36,12 +39,19 @@ export default function NoteEditor({ initialId }) {
   const { discardPrompt, allowLeaving } = useDiscardPrompt(hasError, { onDiscard: editor.discard });
 
   async function deleteNote() {
+    if (deletedNote) {
+      return;
+    }
+    setDeletedNote(note);
     // Undo then restores the note with its last keystrokes.
     await editor.flush();
-    editor.discard();
-    allowLeaving();
-    goBack();
-    deleteWithUndo('note', editor.store.getState().noteId, t('notes.deleted'));
+    if (await deleteWithUndo('note', editor.store.getState().noteId, t('notes.deleted'))) {
+      editor.discard();
+      allowLeaving();
+      goBack();
+    } else {
+      setDeletedNote(null);
+    }
   }
 
   if (isConcealed && !note) {

@@ -48,6 +48,14 @@ const listScenes = [
     prepare: ({ page }) => page.getByRole('checkbox', { name: /Pack chargers/ }).click(),
   },
   {
+    name: 'tasks-deleted',
+    async prepare({ page }) {
+      await pressButton(page, /^Pack chargers/);
+      await pressButton(page, 'Delete');
+      await page.getByText('Task deleted').waitFor();
+    },
+  },
+  {
     name: 'tasks-no-results',
     prepare: ({ page }) => page.getByRole('checkbox', { name: '#money' }).click(),
   },
