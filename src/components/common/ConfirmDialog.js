@@ -32,7 +32,7 @@ export default function ConfirmDialog({
       <View style={styles.container}>
         <Animated.View
           entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.divider }]}
         >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <IconTile
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 380,
+    borderWidth: 1,
     maxHeight: '88%',
     borderRadius: radii.hero,
     overflow: 'hidden',

@@ -18,7 +18,7 @@ export default function SignInHero() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <GradientCard aria-hidden radius={0} rings={null} style={styles.hero}>
+    <GradientCard aria-hidden radius={null} rings={null} style={styles.hero}>
       <Rings diameters={RING_DIAMETERS} style={[styles.rings, { marginTop: top }]} />
       <View style={[styles.drawing, { top: top + spacing.sm }]}>
         <Svg width="100%" height="100%" viewBox="0 70 390 370">
