@@ -135,7 +135,7 @@ describe('the state of a file', () => {
       prepare: (device) => device.setOnline(false),
     });
     const card = within(await screen.findByTestId(`pinned-card-${document.id}`));
-    expect(await card.findByText('Not saved')).toBeOnTheScreen();
+    expect(await card.findByText('Online only')).toBeOnTheScreen();
     await act(async () => app.setOnline(true));
     expect(await card.findByText('Offline')).toBeOnTheScreen();
   });

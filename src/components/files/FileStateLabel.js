@@ -25,7 +25,7 @@ export default function FileStateLabel({ document, variant = 'inline' }) {
   const state = hasPreviousVersion ? 'previous' : status;
   const isCard = variant === 'card';
   const color = isCard ? 'onGradient' : STATE_STYLES[state].color;
-  const values = { percent: Math.round(progress * 100) };
+  const values = { percent: Math.round(progress * 100), context: reason };
   const description = [
     t(`files.state.inline.${state}`, values),
     reason && getMissingFileText(reason),

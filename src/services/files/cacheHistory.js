@@ -4,7 +4,7 @@ import { isUnusableEntryError } from './fileCache';
  * Remembers, per record id, when a document was last used (`usedAtMs`) and its last file that was
  * complete on this device (`file`). Losing it costs only the eviction order and superseded files.
  */
-export function createCacheHistory({ user, fileSystem, encryptedFiles, clock }) {
+export function createCacheHistory({ user, fileSystem, encryptedFiles, fileCache, clock }) {
   const path = `${user.id}/cache-history`;
   let entries = null;
   let isDirty = false;
@@ -13,10 +13,15 @@ export function createCacheHistory({ user, fileSystem, encryptedFiles, clock }) 
     try {
       return JSON.parse(new TextDecoder().decode(await encryptedFiles.readBytes(path)));
     } catch (error) {
-      if (isUnusableEntryError(error)) {
-        return [];
+      if (!isUnusableEntryError(error)) {
+        throw error;
       }
-      throw error;
+      // iOS restores files from a backup, but not the device key that encrypted them.
+      if (error.code === 'file-corrupt') {
+        await fileCache.removeUndecryptableFiles();
+        await fileSystem.removeFile(path);
+      }
+      return [];
     }
   }
 

@@ -1,5 +1,6 @@
 import { createPdfBytes } from '../../../dev/fakes/files/specimens';
 import { createFileAccount } from '../../../tests/support/files/createFileAccount';
+import { readFileSha256 } from '../../../tests/support/files/readFile';
 import { buildItemFields } from '../../../tests/support/recordFields';
 import { waitUntil } from '../../../tests/support/waitUntil';
 import { listFileKeys } from '../../domain/documentFile';
@@ -81,6 +82,18 @@ describe('eager download', () => {
     await account.mediaStore.remove(broken.fileKey);
     await account.files.runMaintenance();
     expect(listCached([broken, intact])).toEqual([false, true]);
+  });
+
+  test('replaces files that a backup restored without their device key', async () => {
+    const document = await account.receiveDocument({ pinnedAt: PINNED_AT });
+    await account.files.runMaintenance();
+    const { fileSystem, mediaStore, rangeClient } = account;
+    await account.stop();
+    account = await createFileAccount({ fileSystem, mediaStore, rangeClient });
+    await account.records.applyServerRecords('document', [document]);
+    await account.files.runMaintenance();
+    account.network.setOnline(false);
+    expect(await readFileSha256(account, document)).toBe(document.sha256);
   });
 
   test('swaps a cached file for its replacement', async () => {

@@ -103,6 +103,21 @@ export function createFileCache({ user, fileSystem, encryptedFiles }) {
     }));
   }
 
+  /** Removes the entries whose first segment the device key does not decrypt. */
+  async function removeUndecryptableFiles() {
+    for (const { fileKey } of (await listEntries()).filter(({ isPartial }) => !isPartial)) {
+      try {
+        await (await encryptedFiles.openReader(getPath(fileKey))).readRange(0, 1);
+      } catch (error) {
+        if (isUnusableEntryError(error)) {
+          await removeFile(fileKey);
+        } else if (error.code !== 'newer-format') {
+          throw error;
+        }
+      }
+    }
+  }
+
   return {
     store,
     hasFile,
@@ -115,6 +130,7 @@ export function createFileCache({ user, fileSystem, encryptedFiles }) {
     openWriter,
     commitFile,
     removeFile,
+    removeUndecryptableFiles,
   };
 }
 

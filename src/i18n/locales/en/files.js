@@ -33,7 +33,11 @@ export default {
     card: {
       available: 'Offline',
       downloading: '{{percent}}%',
-      missing: 'Not saved',
+      missing: 'Failed',
+      missing_offline: 'Online only',
+      'missing_not-downloaded': 'Online only',
+      'missing_not-uploaded': 'Uploading',
+      'missing_storage-full': 'No space',
       previous: 'Old copy',
     },
     inline: {
