@@ -46,11 +46,14 @@ async function capturePage(page, pageNumber = 1) {
   return capturePixels(canvas);
 }
 
-async function readResponses(url) {
-  const responses = await Promise.all(RESOURCE_SUFFIXES.map((suffix) => fetch(url + suffix)));
-  return Promise.all(
-    responses.map(async (response) => ({ status: response.status, body: await response.text() })),
-  );
+/** Requests in sequence, since the emulator starts a process for each concurrent request. */
+async function readResponses(...linkUrls) {
+  const responses = [];
+  for (const url of linkUrls.flatMap((base) => RESOURCE_SUFFIXES.map((suffix) => base + suffix))) {
+    const response = await fetch(url);
+    responses.push({ status: response.status, body: await response.text() });
+  }
+  return responses;
 }
 
 async function expireLink(token) {
@@ -218,7 +221,7 @@ describe('responses', () => {
       link.url.replace(link.token, token),
     );
     const urls = [expired.url, revoked.url, deleted.url, ...unknownUrls];
-    const responses = (await Promise.all(urls.map(readResponses))).flat();
+    const responses = await readResponses(...urls);
 
     expect(responsesBeforeExpiry.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200]);
     expect(responses[0]).toEqual({ status: 410, body: expect.stringContaining(UNAVAILABLE_TEXT) });
