@@ -16,11 +16,12 @@ export function registerBackgroundTasks({ backgroundTasks, session, errorReporte
   }
 
   function runSync() {
-    return runWithAccount(async ({ reminders, sync }) => {
+    return runWithAccount(async ({ reminders, sync, uploads, files }) => {
       // The OS can end the task during a slow sync, so the local state is reconciled first.
       await reminders.reconcile();
       await sync.run();
       await reminders.reconcile();
+      await Promise.all([uploads.run(), files.runMaintenance()]);
     });
   }
 

@@ -5,7 +5,9 @@ import {
   saveDocument,
   saveItem,
 } from '../../../tests/support/createReminderAccount';
+import { createReminderServices } from '.';
 import { getDueOccurrence, getReopenChanges } from '../../domain/recurrence';
+import { createFileServices } from '../files';
 import { registerBackgroundTasks } from './backgroundTasks';
 
 async function deliverTaskReminder(fields) {
@@ -104,7 +106,10 @@ it.each([
 describe('background tasks', () => {
   async function launchHeadless(account) {
     account.appState.setState('background');
-    const services = await account.restart({ shouldWaitForLoad: false });
+    const services = await account.restart({
+      shouldWaitForLoad: false,
+      features: [createFileServices, createReminderServices],
+    });
     registerBackgroundTasks({ ...services, session: { waitForAccount: async () => services } });
     return services;
   }
@@ -125,8 +130,9 @@ describe('background tasks', () => {
     advanceTo(account, '2027-06-01T00:00');
     await launchHeadless(account);
 
-    await account.backgroundTasks.runSyncTask();
+    const hasSucceeded = await account.backgroundTasks.runSyncTask();
 
+    expect(hasSucceeded).toBe(true);
     expect(account.notifications.listArmed()).toHaveLength(200);
   });
 });

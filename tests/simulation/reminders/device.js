@@ -1,6 +1,7 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { createFakeDependencies } from '../../../dev/fakes';
 import { createAccountServices } from '../../../src/services/createAccountServices';
+import { createFileServices } from '../../../src/services/files';
 import { createReminderServices } from '../../../src/services/reminders';
 import { registerBackgroundTasks } from '../../../src/services/reminders/backgroundTasks';
 import { createSystemPrompts } from '../../../src/services/systemPrompts';
@@ -32,7 +33,10 @@ export function createDevice({ platformName, nowMs, timeZone, server }) {
     await settings.load();
     const context = { ...dependencies, settings, systemPrompts: createSystemPrompts() };
     const account = { user: USER, deviceId: platformName };
-    const { services, stop } = createAccountServices(context, account, [createReminderServices]);
+    const { services, stop } = createAccountServices(context, account, [
+      createFileServices,
+      createReminderServices,
+    ]);
     registerBackgroundTasks({ ...context, session: { waitForAccount: async () => services } });
     app = { services: { ...context, ...services }, stop };
   }

@@ -96,13 +96,15 @@ export function createOracle(platformName) {
   }
 
   function checkImmediateDelivery(delivery, snapshots, nowMs) {
+    const openSnapshots = snapshots.filter((known) => isStillOpen(known, delivery));
+    assertInvariant(openSnapshots.length > 0, 'obsolete', delivery);
     const expected =
       delivery.kind === 'snooze'
-        ? snapshots.some((known) => isStillOpen(known, delivery)) && findSnooze(delivery, true)
-        : snapshots
+        ? findSnooze(delivery, true)
+        : openSnapshots
             .map((known) => resolveReminder(known, delivery))
             .find((reminder) => reminder?.fireAt <= nowMs);
-    assertInvariant(expected, 'obsolete', delivery);
+    assertInvariant(expected, 'mistimed', delivery);
     recordDelivery(expected.key, delivery);
     counts.late += 1;
   }
