@@ -189,4 +189,5 @@ test('a plaintext edit of a note locked elsewhere syncs only once it is locked t
   await editor.setLock(lockOptions);
   await syncInOrder(phoneB, phoneA);
   expect(listNotes(phoneA).map(({ locked }) => locked)).toEqual([true, true]);
+  expect(joinRequests(phoneB)).not.toContain('seat 22C');
 });
