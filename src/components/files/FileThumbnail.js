@@ -15,7 +15,6 @@ export default function FileThumbnail({ thumbnailKey, size, fallback = null }) {
     <Image
       aria-hidden
       testID="file-thumbnail"
-      alt=""
       source={{ uri }}
       recyclingKey={thumbnailKey}
       cachePolicy="none"

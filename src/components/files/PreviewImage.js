@@ -11,7 +11,7 @@ export default function PreviewImage({ uri }) {
   return (
     <Image
       testID="document-preview"
-      alt=""
+      aria-hidden
       source={{ uri }}
       cachePolicy="none"
       contentFit="cover"

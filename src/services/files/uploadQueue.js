@@ -61,7 +61,11 @@ export function createUploadQueue(context) {
     }
     try {
       onProgress(0);
-      const record = await uploadTransfer.sendUpload(upload, { onProgress, assertCurrent });
+      const record = await uploadTransfer.sendUpload(upload, {
+        expectedFileKey: document.fileKey ?? null,
+        onProgress,
+        assertCurrent,
+      });
       const type = getDocumentRecordType(document);
       // A shared document that was revoked during the call must not come back.
       if (recordStore.hasEntry(type, document.id)) {

@@ -135,6 +135,19 @@ test('a file chosen while another is being attached is not cleared by that one',
   expect((await waitForStatus(document, 'ready')).sha256).toBe(computeSha256(bytes));
 });
 
+test('a replacement is attached although the file changed on the server meanwhile', async () => {
+  const document = await account.receiveDocument();
+  const { replaceFile: attachFile } = account.api.handlers;
+  const details = { fileKey: 'newer' };
+  account.api.handlers.replaceFile = (input) =>
+    input.expectedFileKey === details.fileKey
+      ? attachFile(input)
+      : Promise.reject(new AppError('file-replaced', 'Injected', { details }));
+  await replaceFile(document, bytes);
+  expect((await waitForStatus(document, 'ready')).sha256).toBe(computeSha256(bytes));
+  expect(countCalls('replaceFile')).toBe(2);
+});
+
 test('an upload stops when its document is deleted and continues after Undo', async () => {
   const document = await account.receiveDocument();
   const unsubscribe = account.uploads.store.subscribe(() => {

@@ -42,16 +42,31 @@ export function createUploadTransfer({ api, mediaStore, crypto, fileCache }) {
     await mediaStore.put({ mimeType, sizeBytes, sha256, readRange }, fileKey, onProgress);
   }
 
+  /**
+   * `expectedFileKey` keeps a request that timed out from undoing a newer file when it arrives late.
+   * An upload that is still current repeats the call with the key that the server has.
+   */
+  async function attachFile(input, expectedFileKey, assertCurrent) {
+    assertCurrent();
+    try {
+      return await api.call('replaceFile', { ...input, expectedFileKey });
+    } catch (error) {
+      if (error.code !== 'file-replaced') {
+        throw error;
+      }
+      return attachFile(input, error.details.fileKey, assertCurrent);
+    }
+  }
+
   /** Returns the updated own or shared record. `assertCurrent` throws to cancel the upload. */
-  async function sendUpload(upload, { onProgress, assertCurrent }) {
+  async function sendUpload(upload, { expectedFileKey, onProgress, assertCurrent }) {
     const { fileKey, pageCount } = upload;
     const [ownerId, documentId] = fileKey.split('/');
     const thumbnailKey = await sendImage(upload.thumbnailKey);
     const previewKey = await sendImage(upload.previewKey);
     await sendContent(upload, { onProgress, assertCurrent });
-    assertCurrent();
     const input = { ownerId, documentId, fileKey, previewKey, thumbnailKey, pageCount };
-    const { record, sharedDocument } = await api.call('replaceFile', input);
+    const { record, sharedDocument } = await attachFile(input, expectedFileKey, assertCurrent);
     return record ?? sharedDocument;
   }
 
