@@ -47,7 +47,7 @@ function hasPendingAtomicChange(type, entry) {
   return entry.pending !== null && hasAtomicChange(type, entry.pending.fieldMutationIds);
 }
 
-export function applyEdit(type, entry, { changes, baseRevision, deviceId, updatedAt }) {
+export function applyEdit(type, entry, { changes, deviceId, updatedAt }) {
   const effectiveChanges = getEffectiveChanges(type, entry.record, changes);
   if (isEmpty(effectiveChanges)) {
     return entry;
@@ -64,7 +64,7 @@ export function applyEdit(type, entry, { changes, baseRevision, deviceId, update
       // Unsent content keeps the revision it was written on, so the server can detect a conflict.
       baseRevision: hasPendingAtomicChange(type, entry)
         ? entry.pending.baseRevision
-        : (baseRevision ?? entry.record.revision),
+        : entry.record.revision,
       isHeld: nextEntry.pending.isHeld && !record.locked,
     },
   );

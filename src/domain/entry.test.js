@@ -28,9 +28,9 @@ const buildServerRecord = (fields) => ({ id: 'id', revision: 1, mutationIds: {},
 const DOCUMENT = buildServerRecord(buildDocumentFields());
 const NOTE = buildServerRecord(buildNoteFields({ body: 'original' }));
 
-function editEntry(type, entry, changes, baseRevision) {
+function editEntry(type, entry, changes) {
   const updatedAt = '2027-01-10T10:00:00.000Z';
-  return applyEdit(type, entry, { changes, baseRevision, deviceId: DEVICE_ID, updatedAt });
+  return applyEdit(type, entry, { changes, deviceId: DEVICE_ID, updatedAt });
 }
 
 const getInput = (type, entry) => getMutationCall(type, entry, DEVICE_ID).input;
@@ -68,7 +68,7 @@ describe('applyEdit', () => {
     const edited = editEntry('note', createEntry(NOTE), { body: 'mine' });
     const merged = mergeServerRecord('note', edited, { ...NOTE, revision: 2 }, DEVICE_ID);
 
-    expect(getInput('note', editEntry('note', merged, { body: 'more' }, 2)).baseRevision).toBe(1);
+    expect(getInput('note', editEntry('note', merged, { body: 'more' })).baseRevision).toBe(1);
   });
 
   it('leaves no plaintext in the entry when a note is locked', () => {

@@ -47,7 +47,7 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
    * device-only fields, and `isHeld` keeps a note on the device until it is locked.
    */
   async function saveRecord(type, id, changes, options = {}) {
-    const { local, baseRevision, expectedFields = {}, isHeld = false } = options;
+    const { local, expectedFields = {}, isHeld = false } = options;
     const updatedAt = new Date(clock.getNowMs()).toISOString();
     await recordStore.updateEntry(type, id, (storedEntry) => {
       if (storedEntry?.pending?.isDeletion) {
@@ -57,7 +57,7 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
       if (!isMatch(entry.record, expectedFields)) {
         throw new AppError('conflict', `The ${type} with id ${id} differs from expectedFields`);
       }
-      const editedEntry = applyEdit(type, entry, { changes, baseRevision, deviceId, updatedAt });
+      const editedEntry = applyEdit(type, entry, { changes, deviceId, updatedAt });
       return replaceLocal(isHeld ? markHeld(editedEntry) : editedEntry, {
         ...entry.local,
         ...local,

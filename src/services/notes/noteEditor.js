@@ -38,7 +38,7 @@ export function createNoteEditor(
   }));
   const runExclusive = pLimit(1);
   /** The stored content that the draft's text derives from. */
-  let base = { text: '', body: null, revision: 0 };
+  let base = { text: '', body: null };
   let savedMetadata = EMPTY_METADATA;
   /** The lock that the draft's text is saved under; null for plaintext and once the key is dropped. */
   let lock = null;
@@ -59,7 +59,7 @@ export function createNoteEditor(
     const decryptedText = canDecrypt ? cipher.decryptBody(note, key) : null;
     const text = note.locked ? decryptedText : note.body;
     lock = decryptedText === null ? null : { ...pick(note, ['lockType', 'salt', 'kdf']), key };
-    base = { text: text ?? '', body: note.body, revision: note.revision };
+    base = { text: text ?? '', body: note.body };
     updateState({ text: base.text, isConcealed: text === null });
   }
 
@@ -71,10 +71,7 @@ export function createNoteEditor(
     const metadata = mergeMetadata(store.getState().metadata, savedMetadata, pickMetadata(note));
     savedMetadata = pickMetadata(note);
     updateState({ metadata });
-    if (note.body === base.body) {
-      // While a change is pending, `revision` can belong to text that this editor never showed.
-      base = note.isPending ? base : { ...base, revision: note.revision };
-    } else if (!hasUnsavedText()) {
+    if (note.body !== base.body && !hasUnsavedText()) {
       showContent(note, store.getState().isConcealed ? null : (lock?.key ?? null));
     }
   }
@@ -82,34 +79,40 @@ export function createNoteEditor(
   async function saveAsNewNote(text, targetLock, metadata, options) {
     const fields = { ...EMPTY_METADATA, ...metadata, ...cipher.createContent(text, targetLock) };
     const note = await records.saveRecord('note', crypto.createId(), fields, options);
-    base = { text, body: note.body, revision: note.revision };
+    base = { text, body: note.body };
     savedMetadata = pickMetadata(note);
     const { conflictOf } = note;
     store.setState((state) => ({ noteId: note.id, metadata: { ...state.metadata, conflictOf } }));
   }
 
+  /** Resolves with false when sync changed, deleted or moved the note while the write was queued. */
   async function saveChanges({ id, body, locked }, text, targetLock, metadata) {
     const hasNewContent = text !== base.text || targetLock !== lock;
     if (hasNewContent && body !== base.body) {
       // Another version arrived while this text was unsaved, so the conflict is already known.
       const isHeld = locked && targetLock === null;
       await saveAsNewNote(text, targetLock, { ...metadata, conflictOf: id }, { isHeld });
-      return;
+      return true;
     }
     const content = hasNewContent ? cipher.createContent(text, targetLock) : {};
     const metadataChanges = getChangedMetadata({ ...savedMetadata, ...metadata }, savedMetadata);
     const changes = { ...metadataChanges, ...content };
-    await records.saveRecord(
-      'note',
-      id,
-      changes,
-      hasNewContent ? { baseRevision: base.revision } : {},
-    );
-    // If a conflict moved the editor to a copy during the write, the copy still needs this text.
-    if (store.getState().noteId === id) {
-      base = hasNewContent ? { ...base, text, body: content.body } : base;
-      savedMetadata = { ...savedMetadata, ...metadataChanges };
+    try {
+      await records.saveRecord('note', id, changes, {
+        expectedFields: hasNewContent ? { body } : {},
+      });
+    } catch (error) {
+      if (error.code === 'conflict' || error.code === 'not-found') {
+        return false;
+      }
+      throw error;
     }
+    if (store.getState().noteId !== id) {
+      return false;
+    }
+    base = hasNewContent ? { text, body: content.body } : base;
+    savedMetadata = { ...savedMetadata, ...metadataChanges };
+    return true;
   }
 
   /** Stores the valid parts of the draft; an overlong title or text stays in the editor. */
@@ -121,12 +124,9 @@ export function createNoteEditor(
       : draft.metadata;
     isWriting = true;
     try {
-      if (getNote()) {
-        await saveChanges(getNote(), text, targetLock, metadata).catch((error) => {
-          if (error.code !== 'not-found') {
-            throw error;
-          }
-        });
+      let isSaved = false;
+      while (!isSaved && getNote()) {
+        isSaved = await saveChanges(getNote(), text, targetLock, metadata);
       }
       // A new note, or one deleted on another device. Concealed content has no text to keep.
       if (!getNote() && !(draft.isConcealed && lock === null)) {
@@ -239,7 +239,7 @@ export function createNoteEditor(
     continueInCopy({ originalId, copyId }) {
       const copy = recordStore.getRecord('note', copyId);
       if (originalId === store.getState().noteId && copy) {
-        base = { ...base, body: copy.body, revision: copy.revision };
+        base = { ...base, body: copy.body };
         store.setState({ noteId: copyId });
         followRecord();
         scheduleSave();

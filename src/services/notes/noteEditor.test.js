@@ -115,6 +115,15 @@ describe('changes from elsewhere', () => {
     });
   });
 
+  test('a save that is queued behind another version continues in a conflict copy', async () => {
+    const editor = await openPlainNote();
+    editor.setText('Adapter, gate 14');
+    const otherSave = account.records.saveRecord('note', 'list', { body: 'Adapter, seat 22C' });
+    await Promise.all([otherSave, editor.flush()]);
+    expect(getNote().body).toBe('Adapter, seat 22C');
+    expect(getNote(getState(editor).noteId).body).toBe('Adapter, gate 14');
+  });
+
   test('unsaved plaintext of a note that was just locked is held on the device', async () => {
     const editor = await openPlainNote();
     editor.setText('Adapter, gate 14');
