@@ -24,6 +24,15 @@ export function createCacheCleaner(context) {
     });
   }
 
+  /** A revocation also ends the reservation of an upload whose save failed. */
+  function isReserved({ fileKey, isPartial }) {
+    if (!reservedKeys.has(fileKey)) {
+      return false;
+    }
+    const { type, id } = getRecordReference(fileKey, user.id);
+    return isPartial || type === 'document' || recordStore.hasEntry(type, id);
+  }
+
   function hasCompleteEntry(entries, file) {
     return entries.some((entry) => entry.fileKey === file?.fileKey && !entry.isPartial);
   }
@@ -52,7 +61,7 @@ export function createCacheCleaner(context) {
     const groups = [];
 
     const entriesById = groupBy(
-      entries.filter(({ fileKey }) => !reservedKeys.has(fileKey)),
+      entries.filter((entry) => !isReserved(entry)),
       ({ fileKey }) => getRecordReference(fileKey, user.id).id,
     );
     for (const documentEntries of Object.values(entriesById)) {

@@ -1,3 +1,4 @@
+import { buildUploadFromFile } from '../../../dev/fakes/files/addDocumentWithFile';
 import { createPdfBytes } from '../../../dev/fakes/files/specimens';
 import { createFileAccount } from '../../../tests/support/files/createFileAccount';
 import { readFileSha256 } from '../../../tests/support/files/readFile';
@@ -177,6 +178,14 @@ describe('removal', () => {
     await account.records.removeSharedDocument(document.id);
     await account.files.runMaintenance();
     expect(listFileKeys(document).filter(account.isCached)).toEqual([]);
+  });
+
+  test('takes the unsaved replacement of a revoked document', async () => {
+    const document = await account.receiveDocument({ ownerId: 'sam' });
+    const { fileKey } = await buildUploadFromFile(account, { bytes }, document);
+    await account.records.removeSharedDocument(document.id);
+    await account.files.runMaintenance();
+    expect(account.isCached(fileKey)).toBe(false);
   });
 
   test('takes the file of a document deleted on another phone', async () => {
