@@ -185,6 +185,7 @@ test('a plaintext edit of a note locked elsewhere syncs only once it is locked t
 
   await syncInOrder(phoneA, phoneB, phoneB, phoneA);
   expect(listNotes(phoneA)).toHaveLength(1);
+  expect(joinRequests(phoneB)).not.toContain('seat 22C');
 
   await editor.setLock(lockOptions);
   await syncInOrder(phoneB, phoneA);

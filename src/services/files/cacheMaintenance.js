@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
+import { createBackoff } from '../createBackoff';
 import { subscribeToResume } from '../subscribeToResume';
 import { reportUnexpectedError } from './reportUnexpectedError';
 
@@ -24,6 +25,7 @@ export function createCacheMaintenance(context) {
   const { recordStore, network, errorReporter, fileCache, cacheHistory, cacheCleaner, downloader } =
     context;
   const runDownloadPass = pLimit(1);
+  const backoff = createBackoff(schedule);
   let queuedPass = null;
   let timer = null;
   let unsubscribers = [];
@@ -74,11 +76,20 @@ export function createCacheMaintenance(context) {
   async function downloadRequiredFiles(isRetry) {
     await cacheHistory.load();
     let attemptCount = 0;
+    let hasTransientFailure = false;
     for (const { key, download } of listDownloads(isRetry)) {
       if (!isStopped && network.isOnline() && !(await fileCache.hasFile(key))) {
         attemptCount += 1;
-        await download().catch(handleError);
+        await download().catch((error) => {
+          hasTransientFailure ||= isTransientError(error);
+          handleError(error);
+        });
       }
+    }
+    if (hasTransientFailure && !isStopped) {
+      backoff.scheduleRetry();
+    } else {
+      backoff.reset();
     }
     if (attemptCount > 0) {
       await cleanCache();
@@ -127,6 +138,7 @@ export function createCacheMaintenance(context) {
   function stop() {
     isStopped = true;
     clearTimeout(timer);
+    backoff.cancelRetry();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 

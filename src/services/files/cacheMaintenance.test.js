@@ -69,6 +69,12 @@ describe('eager download', () => {
     expect(await waitUntil(() => account.isCached(document.fileKey))).toBe(true);
   });
 
+  test('is repeated after a delay when the network failed', async () => {
+    account.mediaStore.injectFault('fetchRange', { skipCount: 2 });
+    const { fileKey } = await account.receiveDocument({ pinnedAt: PINNED_AT });
+    expect(await waitUntil(() => account.isCached(fileKey))).toBe(true);
+  });
+
   test('is repeated after the next sync when it failed', async () => {
     account.mediaStore.injectFault('fetchRange', { skipCount: 2 });
     const { fileKey } = await account.receiveDocument({ pinnedAt: PINNED_AT });

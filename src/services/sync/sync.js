@@ -1,17 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError, isTransientError } from '../../domain/errors';
+import { createBackoff } from '../createBackoff';
 import { subscribeToResume } from '../subscribeToResume';
 import { createChangePuller } from './changePuller';
 import { createMutationPusher } from './mutationPusher';
-
-const MIN_BACKOFF_MS = 2000;
-const MAX_BACKOFF_MS = 5 * 60_000;
 
 /** Decides when to exchange changes with the server, and reports the state of that. */
 export function createSync(context) {
   const { recordStore, records, network, clock, errorReporter } = context;
   const puller = createChangePuller(context);
   const pusher = createMutationPusher(context);
+  const backoff = createBackoff(run);
   const store = createStore(() => ({
     status: 'idle',
     error: null,
@@ -24,8 +23,6 @@ export function createSync(context) {
   let activeRun = null;
   let isRunRequested = false;
   let isStopped = false;
-  let failureCount = 0;
-  let backoffTimer = null;
 
   async function exchangeChanges() {
     const completedAt = await puller.loadCheckpoint();
@@ -57,18 +54,17 @@ export function createSync(context) {
       errorReporter.report(error);
     }
     store.setState({ status: error.code === 'offline' ? 'offline' : 'failed', error });
-    backoffTimer = setTimeout(run, Math.min(MIN_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS));
-    failureCount += 1;
+    backoff.scheduleRetry();
   }
 
   async function runWhileRequested() {
     await recordStore.waitUntilLoaded();
     while (isRunRequested && !isStopped) {
       isRunRequested = false;
-      clearTimeout(backoffTimer);
+      backoff.cancelRetry();
       try {
         await exchangeChanges();
-        failureCount = 0;
+        backoff.reset();
         const lastSyncedAt = new Date(clock.getNowMs()).toISOString();
         store.setState({ status: 'idle', error: null, lastSyncedAt });
         isRunRequested ||= pusher.hasSendableEntries();
@@ -116,7 +112,7 @@ export function createSync(context) {
 
   function stop() {
     isStopped = true;
-    clearTimeout(backoffTimer);
+    backoff.cancelRetry();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 

@@ -10,6 +10,8 @@ const QUIESCENCE_MS = 8 * 60_000;
 const RECORD_TYPES = ['folder', 'document', 'item', 'note'];
 const SHARED_FIELDS = ['title', 'notes', 'expiryDate', 'fileKey', 'sha256', 'revision'];
 
+const isPinned = ({ pinnedAt, local }) => pinnedAt || local.pinnedAt;
+
 async function endFaults(world, phones) {
   world.getFaultRate = () => 0;
   for (const phone of phones) {
@@ -28,6 +30,24 @@ function checkNothingPending({ oracle }, phone) {
   );
   if (record) {
     oracle.reportViolation('liveness', `${phone.name} has not sent ${JSON.stringify(record)}`);
+  }
+}
+
+/** A pinned file that the server still offers arrives unless the user was asked to free space. */
+function checkPinnedDownloads({ oracle }, phone) {
+  const currentKeys = oracle.records.listLiveRecords('document').map(({ fileKey }) => fileKey);
+  const filePaths = [...phone.dependencies.fileSystem.files.keys()];
+  for (const { id, fileKey, local } of phone.listRecords('document').filter(isPinned)) {
+    const isOffered = fileKey && !local.upload && currentKeys.includes(fileKey);
+    const { downloads } = phone.services.files.downloadStore.getState();
+    const isDiskFull = downloads[fileKey]?.error?.code === 'storage-full';
+    if (
+      isOffered &&
+      !isDiskFull &&
+      !filePaths.some((path) => path.endsWith(fileKey.split('/').at(-1)))
+    ) {
+      oracle.reportViolation('liveness', `${phone.name} has not downloaded the pinned ${id}`);
+    }
   }
 }
 
@@ -101,6 +121,7 @@ export async function recoverAndVerify(world, devices) {
   const phones = [...devices.ownerPhones, devices.recipientPhone];
   await endFaults(world, phones);
   phones.forEach((phone) => checkNothingPending(world, phone));
+  phones.forEach((phone) => checkPinnedDownloads(world, phone));
   await resumePhones(phones);
   for (const phone of phones) {
     await resolvePrompts({ world, phone });
@@ -114,8 +135,9 @@ export async function recoverAndVerify(world, devices) {
 
   for (const phone of phones) {
     phone.dependencies.network.setOnline(false);
+    await phone.runAction(phone.services.files.clearCache);
     await phone.launch();
-    await checkFiles({ world, phone }, ({ pinnedAt, local }) => pinnedAt || local.pinnedAt);
+    await checkFiles({ world, phone }, isPinned);
   }
   checkState(world, devices);
   for (const phone of phones) {
