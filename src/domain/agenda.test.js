@@ -162,7 +162,7 @@ describe('5,000 items', () => {
   });
 
   test('zone conversions do not grow with the item count', () => {
-    const convertZone = jest.spyOn(dayjs.prototype, 'tz');
+    const convertZone = jest.spyOn(dayjs, 'utc');
     buildAgenda(items, NOW);
     expect(convertZone.mock.calls.length).toBeLessThanOrEqual(8);
     convertZone.mockRestore();

@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 // A date is 'YYYY-MM-DD' and a wall clock is 'YYYY-MM-DDTHH:mm'. Calendar arithmetic reads both as
 // UTC, so it needs neither Intl nor the host's time zone.
@@ -14,6 +12,16 @@ export const DAY_MS = 24 * HOUR_MS;
 
 // Zones change their offset at most once a day, and only on a quarter hour of UTC.
 const TRANSITION_STEP_MS = 15 * MINUTE_MS;
+
+const WALL_CLOCK_FORMAT = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+  hourCycle: 'h23',
+};
 
 // lodash's memoize stores numeric keys as object properties, which is several times slower.
 function memoize(computeValue) {
@@ -71,11 +79,22 @@ export function countDaysBetween(from, to) {
   return (parseDate(getDatePart(to)) - parseDate(getDatePart(from))) / DAY_MS;
 }
 
+const getZoneFormatter = memoize(
+  (timeZone) => new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FORMAT, timeZone }),
+);
+
+// dayjs's timezone plugin is wrong on iOS: it reads `formatToParts` with a zone name, in which
+// Hermes labels the digits of "GMT+9" as the minute.
 function readUtcOffsetMs(epochMs, zone) {
-  return Math.round(dayjs.utc(epochMs).tz(zone).utcOffset() * MINUTE_MS);
+  const [month, day, year, hour, minute, second] = getZoneFormatter(zone)
+    .format(epochMs)
+    .match(/\d+/g);
+  // Android can format the first hour of a day as 24.
+  const time = `${hour === '24' ? '00' : hour.padStart(2, '0')}:${minute}:${second}`;
+  return dayjs.utc(`${year.padStart(4, '0')}-${month}-${day}T${time}Z`).valueOf() - epochMs;
 }
 
-// Every dayjs zone conversion calls Intl, which Hermes implements over a slow native bridge.
+// Hermes implements Intl over a slow native bridge.
 const getOffsetReader = memoize((zone) => memoize((epochMs) => readUtcOffsetMs(epochMs, zone)));
 
 /** Returns how far the wall clock of `zone` is ahead of UTC at `epochMs`. */

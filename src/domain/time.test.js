@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
 import fc from 'fast-check';
 import {
   MINUTE_MS,
@@ -11,6 +12,8 @@ import {
   toEpochMs,
   toWallClock,
 } from './time';
+
+dayjs.extend(timezone);
 
 const toTimestamp = (wallClock, zone) => formatAsUtc(toEpochMs(wallClock, zone));
 
@@ -86,5 +89,37 @@ describe('zone conversion', () => {
     [null, false],
   ])('reports the validity of %p as %p', (zone, expected) => {
     expect(isValidTimeZone(zone)).toBe(expected);
+  });
+});
+
+describe("Hermes's Intl", () => {
+  const { DateTimeFormat } = Intl;
+  const { formatToParts } = DateTimeFormat.prototype;
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['Asia/Seoul', '2027-06-01T09:00'],
+    ['Asia/Kolkata', '2027-06-01T05:30'],
+  ])('reads %s although iOS labels the digits of a zone name as the minute', (zone, expected) => {
+    jest.spyOn(DateTimeFormat.prototype, 'formatToParts').mockImplementation(function (date) {
+      return formatToParts
+        .call(this, date)
+        .map(({ type, value }) =>
+          type === 'timeZoneName'
+            ? { type: 'minute', value: value.match(/\d+/)[0] }
+            : { type, value },
+        );
+    });
+    expect(toWallClock(Date.parse('2027-06-01T00:00Z'), zone)).toBe(expected);
+  });
+
+  it('reads a midnight that Android formats as hour 24', () => {
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+      );
+    expect(toWallClock(Date.parse('2027-06-01T00:00Z'), 'Africa/Accra')).toBe('2027-06-01T00:00');
   });
 });

@@ -58,8 +58,8 @@ const FAULTS = [
   {
     name: 'summer time is ignored',
     file: 'src/domain/time.js',
-    original: 'dayjs.utc(epochMs)',
-    replacement: "dayjs.utc('2027-01-01')",
+    original: 'readUtcOffsetMs(epochMs, zone)))',
+    replacement: "readUtcOffsetMs(Date.parse('2027-01-01'), zone)))",
     invariant: 'mistimed',
     startDate: '2027-06-01',
   },
