@@ -23,15 +23,20 @@ export function createRangeClient({ fetch }) {
   /** Returns { bytes, sha256 }: the bytes from `start` up to `end`, and the whole file's hash. */
   async function fetchRange(url, start, end) {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), RANGE_TIMEOUT_MS);
+    let timer;
+    // On Android, Expo's `arrayBuffer` never settles once the body has failed or been aborted.
+    const timeout = new Promise((_resolve, reject) => {
+      timer = setTimeout(() => {
+        reject(new AppError('timeout', `Range request exceeded ${RANGE_TIMEOUT_MS} ms`));
+        controller.abort();
+      }, RANGE_TIMEOUT_MS);
+    });
     try {
-      return await requestRange(url, start, end, controller.signal);
+      return await Promise.race([requestRange(url, start, end, controller.signal), timeout]);
     } catch (cause) {
-      if (cause instanceof AppError) {
-        throw cause;
-      }
-      const code = controller.signal.aborted ? 'timeout' : 'unavailable';
-      throw new AppError(code, `Range request ${start}-${end} failed`, { cause });
+      throw cause instanceof AppError
+        ? cause
+        : new AppError('unavailable', `Range request ${start}-${end} failed`, { cause });
     } finally {
       clearTimeout(timer);
     }

@@ -36,3 +36,13 @@ test('times out when the server never answers', async () => {
   jest.advanceTimersByTime(RANGE_TIMEOUT_MS);
   expect(await result).toBe('timeout');
 });
+
+test('times out when reading the body ignores the abort, as on Android', async () => {
+  jest.useFakeTimers();
+  const fetch = async () => ({ status: 206, arrayBuffer: () => new Promise(() => {}) });
+  const result = createRangeClient({ fetch })
+    .fetchRange(URL, 0, 1)
+    .catch((error) => error.code);
+  await jest.advanceTimersByTimeAsync(RANGE_TIMEOUT_MS);
+  expect(await result).toBe('timeout');
+});
