@@ -1,6 +1,8 @@
 import * as Keychain from 'react-native-keychain';
 
 const USERNAME = 'valise';
+// iOS lists a biometric entry only after a prompt, so an unprotected marker entry records its name.
+const MARKER_SUFFIX = '#marker';
 const BIOMETRIC_STORAGE_TYPES = ['keychain', Keychain.STORAGE_TYPE.AES_GCM];
 const UNEXPECTED_ERROR_CODES = [
   Keychain.ERROR_CODE.INTERNAL_ERROR,
@@ -54,6 +56,7 @@ export function createKeychain({ errorReporter }) {
 
   async function setBiometricSecret(name, value, promptTitle) {
     try {
+      await setSecret(name + MARKER_SUFFIX, name);
       const result = await Keychain.setGenericPassword(USERNAME, value, {
         ...getBiometricOptions(name, promptTitle),
         accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
@@ -71,13 +74,13 @@ export function createKeychain({ errorReporter }) {
   }
 
   async function removeSecrets(namePrefix) {
-    // `skipUIAuth` would leave the biometric entries out of the list on iOS.
-    const names = await Keychain.getAllGenericPasswordServices();
-    await Promise.all(
-      names
-        .filter((name) => name.startsWith(namePrefix))
-        .map((name) => Keychain.resetGenericPassword({ service: name })),
-    );
+    const names = await Keychain.getAllGenericPasswordServices({ skipUIAuth: true });
+    for (const name of names.filter((candidate) => candidate.startsWith(namePrefix))) {
+      if (name.endsWith(MARKER_SUFFIX)) {
+        await Keychain.resetGenericPassword({ service: name.slice(0, -MARKER_SUFFIX.length) });
+      }
+      await Keychain.resetGenericPassword({ service: name });
+    }
   }
 
   return { getSecret, setSecret, getBiometricSecret, setBiometricSecret, removeSecrets };

@@ -71,3 +71,23 @@ test('removes only the secrets with the prefix', async () => {
   await keychain.removeSecrets('valise/a/');
   expect(Keychain.resetGenericPassword.mock.calls).toEqual([[{ service: 'valise/a/key' }]]);
 });
+
+test('removes a biometric secret without the prompt that listing it needs on iOS', async () => {
+  const accessControls = new Map();
+  Keychain.setGenericPassword.mockImplementation(async (_username, _password, options) => {
+    accessControls.set(options.service, options.accessControl);
+    return { storage: 'keychain' };
+  });
+  Keychain.resetGenericPassword.mockImplementation(async ({ service }) =>
+    accessControls.delete(service),
+  );
+  Keychain.getAllGenericPasswordServices.mockImplementation(async (options) => {
+    if (!options?.skipUIAuth) {
+      throw new Error('The user cancelled the prompt');
+    }
+    return [...accessControls.keys()].filter((service) => !accessControls.get(service));
+  });
+  await keychain.setBiometricSecret('valise/a/note', 'secret', 'Lock note');
+  await keychain.removeSecrets('valise/a/');
+  expect([...accessControls.keys()]).toEqual([]);
+});
