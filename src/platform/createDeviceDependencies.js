@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 import { createAppState } from './appState';
 import { createBiometrics } from './biometrics';
-import { createCrypto } from './crypto';
+import { createCrypto, createNativeCodec } from './crypto';
 import DateTimePicker from './DateTimePicker';
 import { createFileAdapters } from './files';
 import { createHaptics } from './haptics';
@@ -24,6 +24,7 @@ import { createViewerAdapters } from './viewer';
 export function createDeviceDependencies(entryDependencies) {
   const { errorReporter } = entryDependencies;
   const platformName = Platform.OS;
+  const appState = createAppState();
   const core = {
     ...entryDependencies,
     platformName,
@@ -34,17 +35,18 @@ export function createDeviceDependencies(entryDependencies) {
       nodeCrypto: QuickCrypto,
       Buffer: QuickCrypto.Buffer,
       getRandomBytes: getRandomBytesAsync,
+      codec: createNativeCodec(QuickCrypto),
     }),
     clock: createClock(),
     locale: createLocale(),
-    appState: createAppState(),
+    appState,
     haptics: createHaptics({ errorReporter }),
     clipboard: createClipboard(),
     systemShare: createSystemShare(),
     systemSettings: createSystemSettings(),
     biometrics: createBiometrics(),
-    screenPrivacy: createScreenPrivacy({ platformName, errorReporter }),
-    shortcuts: createShortcuts(),
+    screenPrivacy: createScreenPrivacy({ platformName, appState, errorReporter }),
+    shortcuts: createShortcuts({ appState, errorReporter }),
     DateTimePicker,
   };
   return {

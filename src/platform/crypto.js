@@ -7,21 +7,44 @@ function toUint8Array(buffer) {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
 }
 
+function createBufferCodec(Buffer) {
+  return {
+    toBytes: (text, encoding) => toUint8Array(Buffer.from(text, encoding)),
+    toText: (bytes, encoding) =>
+      Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength).toString(encoding),
+  };
+}
+
+/** Returns a codec on quick-crypto's C++ conversions. Its `Buffer` loops over bytes in JavaScript. */
+export function createNativeCodec({ stringToBuffer, bufferToString }) {
+  return {
+    toBytes: (text, encoding) => new Uint8Array(stringToBuffer(text, encoding)),
+    toText: ({ buffer, byteOffset, byteLength }, encoding) =>
+      bufferToString(buffer, encoding, byteOffset, byteOffset + byteLength),
+  };
+}
+
 /**
  * Creates the crypto adapter. `nodeCrypto` and `Buffer` have Node's signatures: they come from
- * react-native-quick-crypto on a phone and from Node itself in tests.
+ * react-native-quick-crypto on a phone and from Node itself in tests. `codec` converts between
+ * bytes and 'utf8' or 'base64' text.
  */
-export function createCrypto({ nodeCrypto, Buffer, getRandomBytes }) {
+export function createCrypto({
+  nodeCrypto,
+  Buffer,
+  getRandomBytes,
+  codec = createBufferCodec(Buffer),
+}) {
   function toBuffer(bytes) {
     return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   }
 
   function encodeBase64(bytes) {
-    return toBuffer(bytes).toString('base64');
+    return codec.toText(bytes, 'base64');
   }
 
   function decodeBase64(text) {
-    return toUint8Array(Buffer.from(text, 'base64'));
+    return codec.toBytes(text, 'base64');
   }
 
   /** Returns nonce | ciphertext | tag. */
@@ -81,8 +104,8 @@ export function createCrypto({ nodeCrypto, Buffer, getRandomBytes }) {
     createId: () => nodeCrypto.randomUUID(),
     encrypt,
     decrypt,
-    encryptText: (key, text) => encodeBase64(encrypt(key, Buffer.from(text, 'utf8'))),
-    decryptText: (key, base64) => toBuffer(decrypt(key, decodeBase64(base64))).toString('utf8'),
+    encryptText: (key, text) => encodeBase64(encrypt(key, codec.toBytes(text, 'utf8'))),
+    decryptText: (key, base64) => codec.toText(decrypt(key, decodeBase64(base64)), 'utf8'),
     computeSha256,
     createSha256,
     deriveKey,

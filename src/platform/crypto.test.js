@@ -1,4 +1,5 @@
 import { createNodeCrypto } from '../../dev/fakes/nodeCrypto';
+import { createNativeCodec } from './crypto';
 
 const crypto = createNodeCrypto();
 const KEY = new Uint8Array(32).fill(7);
@@ -37,4 +38,21 @@ test('derives the PBKDF2-HMAC-SHA256 test vector of RFC 7914', async () => {
   expect(Buffer.from(key).toString('hex')).toBe(
     '4ddcd8f60b98be21830cee5ef22701f9641a4418d04c0414aeff08876b34ab56',
   );
+});
+
+describe('native codec', () => {
+  // quick-crypto's conversions take and return whole ArrayBuffers, never views.
+  const codec = createNativeCodec({
+    stringToBuffer: (text, encoding) => Uint8Array.from(Buffer.from(text, encoding)).buffer,
+    bufferToString: (buffer, encoding, start, end) =>
+      Buffer.from(buffer).toString(encoding, start, end),
+  });
+
+  test('encodes only the bytes of a view', () => {
+    expect(codec.toText(Uint8Array.of(0, 97, 98, 99, 0).subarray(1, 4), 'base64')).toBe('YWJj');
+  });
+
+  test('decodes to a Uint8Array', () => {
+    expect(codec.toBytes('YWJj', 'base64')).toEqual(Uint8Array.of(97, 98, 99));
+  });
 });

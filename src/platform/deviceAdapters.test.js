@@ -4,7 +4,9 @@ import * as QuickActions from 'expo-quick-actions';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as Sharing from 'expo-sharing';
 import { AppState, Platform, Share } from 'react-native';
+import { createFakeAppState } from '../../dev/fakes/appState';
 import { createFakeErrorReporter } from '../../dev/fakes/systemServices';
+import { takeLaunchShortcut } from '../../modules/launch-shortcut';
 import { createBiometrics } from './biometrics';
 import { createNetwork } from './network';
 import { createScreenPrivacy } from './screenPrivacy';
@@ -21,7 +23,6 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 jest.mock('expo-quick-actions', () => ({
-  initial: { id: 'passport', title: 'Passport', params: { href: '/document/passport' } },
   addListener: jest.fn(),
   setItems: jest.fn(),
 }));
@@ -31,6 +32,7 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
   disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
 }));
+jest.mock('../../modules/launch-shortcut', () => ({ takeLaunchShortcut: jest.fn(() => null) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const errorReporter = createFakeErrorReporter();
@@ -80,6 +82,14 @@ describe('network', () => {
     await Network.getNetworkStateAsync();
     expect(network.isOnline()).toBe(false);
   });
+
+  test('is online again on foreground although no event said so', async () => {
+    const network = createNetwork({ errorReporter });
+    emitState({ isConnected: false });
+    AppState.addEventListener.mock.lastCall[1]('active');
+    await Network.getNetworkStateAsync();
+    expect(network.isOnline()).toBe(true);
+  });
 });
 
 describe('screen privacy', () => {
@@ -91,8 +101,15 @@ describe('screen privacy', () => {
     ],
   }[Platform.OS];
 
+  let appState;
+  let screenPrivacy;
+
+  beforeEach(() => {
+    appState = createFakeAppState();
+    screenPrivacy = createScreenPrivacy({ platformName: Platform.OS, appState, errorReporter });
+  });
+
   test('protects from the first reason until the last one is disabled', async () => {
-    const screenPrivacy = createScreenPrivacy({ platformName: Platform.OS, errorReporter });
     await screenPrivacy.enable('appLock');
     await screenPrivacy.enable('note');
     await screenPrivacy.disable('note');
@@ -101,28 +118,64 @@ describe('screen privacy', () => {
     await screenPrivacy.disable('appLock');
     expect(unprotect).toHaveBeenCalledTimes(1);
   });
+
+  test('protects the window that opens after a start in the background', async () => {
+    appState.setState('background');
+    await screenPrivacy.enable('appLock');
+    expect(protect).not.toHaveBeenCalled();
+    appState.setState('active');
+    expect(protect).toHaveBeenCalledTimes(1);
+  });
+
+  test('protects a recreated Android activity under a new key', async () => {
+    await screenPrivacy.enable('appLock');
+    appState.setState('background');
+    appState.setState('active');
+    const distinctArguments = new Set(protect.mock.calls.flat());
+    expect(distinctArguments.size).toBe({ android: 2, ios: 1 }[Platform.OS]);
+  });
 });
 
 describe('shortcuts', () => {
-  test('carries the route in the parameters of a quick action', () => {
-    createShortcuts().setItems([{ id: 'visa', title: 'Visa', href: '/document/visa' }]);
-    expect(QuickActions.setItems).toHaveBeenCalledWith([
-      { id: 'visa', title: 'Visa', params: { href: '/document/visa' } },
-    ]);
+  const VISA_ITEM = { id: 'visa', title: 'Visa', href: '/document/visa' };
+  const VISA_ACTION = { id: 'visa', title: 'Visa', params: { href: '/document/visa' } };
+  let appState;
+  let shortcuts;
+
+  beforeEach(() => {
+    appState = createFakeAppState();
+    shortcuts = createShortcuts({ appState, errorReporter });
   });
 
-  test('returns the launching shortcut once', () => {
-    const shortcuts = createShortcuts();
-    expect([shortcuts.takeInitial()?.href, shortcuts.takeInitial()]).toEqual([
-      '/document/passport',
-      null,
-    ]);
+  test('carries the route in the parameters of a quick action', async () => {
+    await shortcuts.setItems([VISA_ITEM]);
+    expect(QuickActions.setItems).toHaveBeenCalledWith([VISA_ACTION]);
   });
 
-  test('keeps a press that arrives before any subscriber', () => {
-    const shortcuts = createShortcuts();
-    QuickActions.addListener.mock.lastCall[0]({ id: 'visa', params: { href: '/document/visa' } });
-    expect(shortcuts.takeInitial().href).toBe('/document/visa');
+  test('publishes the items of a background task on foreground', async () => {
+    appState.setState('background');
+    await shortcuts.setItems([VISA_ITEM]);
+    expect(QuickActions.setItems).not.toHaveBeenCalled();
+    appState.setState('active');
+    expect(QuickActions.setItems).toHaveBeenCalledWith([VISA_ACTION]);
+  });
+
+  test('clears at once in the background and drops the deferred items', async () => {
+    appState.setState('background');
+    await shortcuts.setItems([VISA_ITEM]);
+    await shortcuts.setItems([]);
+    appState.setState('active');
+    expect(QuickActions.setItems.mock.calls).toEqual([[[]]]);
+  });
+
+  test('returns a shortcut that opened the window after JavaScript had started', () => {
+    takeLaunchShortcut.mockReturnValueOnce(VISA_ACTION);
+    expect(shortcuts.takeInitial()).toEqual(VISA_ITEM);
+  });
+
+  test('returns a press that arrived before any subscriber, once', () => {
+    QuickActions.addListener.mock.lastCall[0](VISA_ACTION);
+    expect([shortcuts.takeInitial(), shortcuts.takeInitial()]).toEqual([VISA_ITEM, null]);
   });
 });
 

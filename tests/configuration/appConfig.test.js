@@ -125,3 +125,15 @@ describe('generated native projects', () => {
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(applicationId);
   });
 });
+
+describe.each(['.', 'dev'])('autolinking in %s', (projectDirectory) => {
+  test.each(['apple', 'android'])('links the launch shortcut module on %s', (platform) => {
+    const output = execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'],
+      { cwd: projectDirectory },
+    );
+    const packageNames = JSON.parse(output).modules.map(({ packageName }) => packageName);
+    expect(packageNames).toEqual(expect.arrayContaining(['launch-shortcut', 'expo-quick-actions']));
+  });
+});
