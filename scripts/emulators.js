@@ -9,7 +9,7 @@ const HOST = '127.0.0.1';
 const READY_MESSAGE = 'All emulators ready';
 const CLI_CONFIG_DIRECTORY = path.resolve('.cache/firebase-cli');
 
-export async function findFreePorts(count) {
+async function findFreePorts(count) {
   const servers = Array.from({ length: count }, () => net.createServer().listen(0, HOST));
   await Promise.all(servers.map((server) => once(server, 'listening')));
   const ports = servers.map((server) => server.address().port);

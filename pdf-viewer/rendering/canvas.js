@@ -1,4 +1,4 @@
-export function createCanvas(width, height) {
+function createCanvas(width, height) {
   const canvas = document.createElement('canvas');
   canvas.width = Math.max(1, Math.round(width));
   canvas.height = Math.max(1, Math.round(height));

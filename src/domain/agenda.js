@@ -1,6 +1,7 @@
 import { estimateEndMs, estimateStartMs, getCurrentOccurrence, isOverdue } from './itemOccurrence';
 import { isRepeating } from './recurrence';
 import { hasTag } from './tags';
+import { compareStrings } from './text';
 import { HOUR_MS, getDatePart, toWallClock } from './time';
 
 export const AGENDA_SEGMENTS = ['today', 'upcoming', 'events', 'done'];
@@ -11,7 +12,7 @@ const NEXT_UP_GRACE_MS = HOUR_MS;
 const UNDATED_SORT_KEY = Number.MAX_SAFE_INTEGER;
 
 function compareEntries(first, second) {
-  return first.sortKey - second.sortKey || (first.tieBreaker < second.tieBreaker ? -1 : 1);
+  return first.sortKey - second.sortKey || compareStrings(first.tieBreaker, second.tieBreaker);
 }
 
 function createEntry(item, occurrence, status, sortKey) {

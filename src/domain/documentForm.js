@@ -1,5 +1,3 @@
-import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
 import * as z from 'zod';
 import { getDefaultFolderId, resolveFolderId } from './folders';
 import { pickWritableFields } from './recordTypes';
@@ -50,11 +48,6 @@ export function getFormValues(document, folderNames) {
     folderId: resolveFolderId(document.folderId, folderNames),
     fileParts: [],
   };
-}
-
-/** Returns the `fields` that differ from `initialValues`. */
-export function pickChangedFields(fields, initialValues) {
-  return pickBy(fields, (value, name) => !isEqual(value, initialValues[name]));
 }
 
 /** Returns the largest reminder offset that is still ahead for `expiryDate`, or null. */

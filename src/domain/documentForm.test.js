@@ -1,9 +1,5 @@
-import {
-  createDocumentFormSchema,
-  createFormValues,
-  findFutureReminderDays,
-  pickChangedFields,
-} from './documentForm';
+import { createDocumentFormSchema, createFormValues, findFutureReminderDays } from './documentForm';
+import { pickChangedFields } from './recordTypes';
 
 function parseForm(overrides, { isFileRequired = false } = {}) {
   const values = { ...createFormValues({ reminderStyle: 'gentle' }), title: 'Visa', ...overrides };

@@ -1,15 +1,9 @@
 import { getExpiryStatus } from './expiry';
+import { compareStrings } from './text';
 import { addDays } from './time';
 
-// A visa that ran out years ago is an archive, and should not lead the list forever.
+// A document that expired longer ago is listed with those that need no attention.
 const RECENTLY_EXPIRED_DAYS = 90;
-
-function compareStrings(first, second) {
-  if (first === second) {
-    return 0;
-  }
-  return first < second ? -1 : 1;
-}
 
 /**
  * Returns `documents` in list order: recently expired and expiring ones by expiry date, then the

@@ -5,7 +5,7 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { hasNoteConflict } from './noteConflict';
-import { applyChanges, hasAtomicChange, RECORD_TYPES } from './recordTypes';
+import { applyChanges, hasAtomicChange, pickChangedFields, RECORD_TYPES } from './recordTypes';
 
 // Transitions of a stored entry, `{ record, pending, local, lastMutationId }`. `record` includes
 // the unsent edits; `pending.fieldMutationIds` maps each edited field to the mutation that set it.
@@ -18,7 +18,7 @@ export function createEntry(record) {
 /** Returns the fields of `record` that `changes` alters, with its atomic fields all or none. */
 function getEffectiveChanges(type, record, changes) {
   const fields = applyChanges(type, record, changes);
-  const changedFields = pickBy(fields, (value, field) => !isEqual(value, record[field]));
+  const changedFields = pickChangedFields(fields, record);
   return hasAtomicChange(type, changedFields)
     ? { ...changedFields, ...pick(fields, RECORD_TYPES[type].atomicFields) }
     : changedFields;

@@ -1,5 +1,6 @@
 import { getFileExtension } from './fileType';
 import { LIMITS } from './limits';
+import { truncateText } from './text';
 
 const SUPPORTED_EXTENSION_PATTERN = /\.(pdf|jpe?g|png|hei[cf])$/i;
 // Names that a camera or the photo picker generated: IMG_0042, PXL_20270110_1, 1000012345, a UUID.
@@ -8,13 +9,6 @@ const RESERVED_CHARACTER_PATTERN = /[\p{Cc}/\\:*?"<>|]/gu;
 // 60 characters of four UTF-8 bytes each stay below the 255-byte limit of a file name.
 const MAX_BASE_NAME_LENGTH = 60;
 const DEFAULT_BASE_NAME = 'Document';
-
-function truncateText(text, maxLength) {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
-}
 
 /** Returns a document title for a picked file, or null when `fileName` says nothing about it. */
 export function suggestTitle(fileName) {

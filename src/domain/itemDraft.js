@@ -1,7 +1,6 @@
-import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
+import { pickChangedFields } from './recordTypes';
 import { getDueOccurrence, isRepeating } from './recurrence';
 import { ITEM_SCHEDULE_FIELDS } from './schemas/item';
 import {
@@ -169,7 +168,7 @@ export function getRepeatChanges(draft, repeat) {
  */
 export function getDraftChanges(original, draft, currentDate) {
   const adjustedDraft = { ...draft, ...getCompletionAdjustments(original, draft, currentDate) };
-  const changes = pickBy(adjustedDraft, (value, field) => !isEqual(value, original[field]));
+  const changes = pickChangedFields(adjustedDraft, original);
   const hasScheduleChange = ITEM_SCHEDULE_FIELDS.some((field) => field in changes);
   return hasScheduleChange ? { ...changes, ...pick(draft, ITEM_SCHEDULE_FIELDS) } : changes;
 }

@@ -1,4 +1,10 @@
-import { getDueOccurrence, getNextOccurrence, getOccurrenceEnd, isRepeating } from './recurrence';
+import {
+  getDueOccurrence,
+  getNextOccurrence,
+  getOccurrenceEnd,
+  isBefore,
+  isRepeating,
+} from './recurrence';
 import { getItemTimeZone } from './reminderTimes';
 import {
   DAY_MS,
@@ -56,7 +62,7 @@ export function getCurrentOccurrence(item, now) {
     : (getDueOccurrence(item) ?? item.start);
 }
 
-/** Returns whether `occurrence` is before `nowWallClock`. An all-day one lasts its whole date. */
+/** Returns whether `occurrence`, which is null for an undated task, is before `nowWallClock`. */
 export function isOverdue(occurrence, nowWallClock) {
-  return occurrence !== null && occurrence < nowWallClock.slice(0, occurrence.length);
+  return occurrence !== null && isBefore(occurrence, nowWallClock);
 }

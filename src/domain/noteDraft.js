@@ -1,6 +1,6 @@
-import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
+import { pickChangedFields } from './recordTypes';
 import { noteSchema, noteTextSchema } from './schemas/note';
 
 /** The fields that an editor shows besides the text. They stay readable on a locked note. */
@@ -28,15 +28,12 @@ export function getTitleError(title) {
 export function getChangedMetadata(metadata, savedMetadata) {
   // Saving trims the title, and a space that is still being typed is not a change.
   const title = noteSchema.shape.title.safeParse(metadata.title).data ?? metadata.title;
-  return pickBy({ ...metadata, title }, (value, field) => !isEqual(value, savedMetadata[field]));
+  return pickChangedFields({ ...metadata, title }, savedMetadata);
 }
 
 /** Returns `metadata` with the fields that another device changed and this editor did not. */
 export function mergeMetadata(metadata, savedMetadata, remoteMetadata) {
   const localChanges = getChangedMetadata(metadata, savedMetadata);
-  const remoteChanges = pickBy(
-    remoteMetadata,
-    (value, field) => !(field in localChanges) && !isEqual(value, savedMetadata[field]),
-  );
-  return { ...metadata, ...remoteChanges };
+  const remoteChanges = pickChangedFields(remoteMetadata, savedMetadata);
+  return { ...metadata, ...omit(remoteChanges, Object.keys(localChanges)) };
 }

@@ -1,20 +1,17 @@
 import { containsAllWords, normalizeSearchText, splitSearchWords } from './searchText';
 import { hasTag } from './tags';
+import { compareStrings, truncateText } from './text';
 
 const PREVIEW_LENGTH = 160;
 
 // A record changes identity whenever it changes, so an entry never outlives its text.
 const searchTextByNote = new WeakMap();
 
-function compareDescending(first, second) {
-  return Number(first < second) - Number(first > second);
-}
-
 function compareNotes(first, second) {
   return (
-    compareDescending(first.pinnedAt ?? '', second.pinnedAt ?? '') ||
-    compareDescending(first.updatedAt, second.updatedAt) ||
-    compareDescending(first.id, second.id)
+    compareStrings(second.pinnedAt ?? '', first.pinnedAt ?? '') ||
+    compareStrings(second.updatedAt, first.updatedAt) ||
+    compareStrings(second.id, first.id)
   );
 }
 
@@ -28,11 +25,7 @@ export function getNotePreview(note) {
   if (note.locked) {
     return '';
   }
-  const start = note.body.trimStart().slice(0, PREVIEW_LENGTH);
-  // The cut can separate a surrogate pair.
-  return start
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd()
+  return truncateText(note.body.trimStart(), PREVIEW_LENGTH)
     .replace(/\s*\n\s*/g, ' · ')
     .replace(/\s+/g, ' ');
 }

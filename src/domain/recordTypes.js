@@ -1,4 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { AppError } from './errors';
 import { documentSchema } from './schemas/document';
 import { folderSchema } from './schemas/folder';
@@ -39,6 +41,11 @@ export const RECORD_TYPES = {
 /** Returns the fields of `record` that its owner writes. */
 export function pickWritableFields(type, record) {
   return pick(record, Object.keys(RECORD_TYPES[type].schema.shape));
+}
+
+/** Returns the `fields` whose values differ from those of `original`. */
+export function pickChangedFields(fields, original) {
+  return pickBy(fields, (value, field) => !isEqual(value, original[field]));
 }
 
 /** Returns whether `changes` contains any of the atomic fields of `type`. */

@@ -21,8 +21,8 @@ function getMonthNumber(date) {
   return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
 }
 
-function isBefore(occurrence, wallClock) {
-  // Truncation makes an all-day occurrence last for its whole date.
+/** Returns whether `occurrence` is before `wallClock`. An all-day one lasts its whole date. */
+export function isBefore(occurrence, wallClock) {
   return occurrence < wallClock.slice(0, occurrence.length);
 }
 

@@ -1,4 +1,5 @@
 import { getNextOccurrence, isOccurrenceCompleted } from './recurrence';
+import { getRecordFireMs } from './reminderLog';
 import { getDocumentReminderMs, getItemReminderMs } from './reminderTimes';
 
 // A reminder is `{ id, kind, sourceType, sourceId, occurrence, offsetMin, fireAt, style }`. Its id
@@ -82,7 +83,7 @@ export function recreateReminder(record, source, timeZone) {
   }
   if (record.kind === 'snooze') {
     const { id, kind, sourceType, sourceId, occurrence } = record;
-    const fireAt = new Date(record.fireAt).getTime();
+    const fireAt = getRecordFireMs(record);
     const style = source.reminderStyle ?? 'gentle';
     return { id, kind, sourceType, sourceId, occurrence, fireAt, style };
   }

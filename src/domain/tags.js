@@ -1,7 +1,9 @@
+import { compareStrings } from './text';
+
 const MAX_SUGGESTION_COUNT = 12;
 
 /** Returns the value under which spellings of `tag` that differ only in letter case are equal. */
-export function getTagKey(tag) {
+function getTagKey(tag) {
   return tag.toLowerCase();
 }
 
@@ -36,7 +38,7 @@ export function collectTags(records) {
     }
   }
   return [...usageByKey.values()]
-    .sort((first, second) => second.count - first.count || (first.key < second.key ? -1 : 1))
+    .sort((first, second) => second.count - first.count || compareStrings(first.key, second.key))
     .map((usage) => usage.tag);
 }
 

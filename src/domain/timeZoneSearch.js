@@ -1,4 +1,6 @@
 import { containsAllWords, normalizeSearchText, splitSearchWords } from './searchText';
+import { compareStrings } from './text';
+import { MINUTE_MS } from './time';
 
 /** Returns the city in the name of `zone`: "New York" for "America/New_York". */
 export function getTimeZoneCity(zone) {
@@ -7,7 +9,7 @@ export function getTimeZoneCity(zone) {
 
 /** Returns `offsetMs` as "GMT", "GMT+9" or "GMT−3:30". */
 export function formatUtcOffset(offsetMs) {
-  const minuteCount = Math.round(Math.abs(offsetMs) / 60_000);
+  const minuteCount = Math.round(Math.abs(offsetMs) / MINUTE_MS);
   if (minuteCount === 0) {
     return 'GMT';
   }
@@ -39,7 +41,7 @@ export function createTimeZoneIndex(rawTimeZones) {
   };
   return [...rawTimeZones, utc]
     .map(createIndexEntry)
-    .sort((first, second) => (first.cityKeys[0] < second.cityKeys[0] ? -1 : 1));
+    .sort((first, second) => compareStrings(first.cityKeys[0], second.cityKeys[0]));
 }
 
 /**

@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '../domain/time';
 import { createFormat, readFormatSettings } from '../i18n/format';
 import { useServices } from './useServices';
-
-const MINUTE_MS = 60_000;
 
 /** Creates a store that rereads the clock and locale every minute and on foreground. */
 function createDeviceTimeStore({ appState, clock, locale }) {

@@ -6,12 +6,8 @@ export function useRecordState(selector) {
   return useStore(useServices().recordStore.state, selector);
 }
 
-export function useRecordMap(type) {
-  return useRecordState((state) => state.records[type]);
-}
-
 export function useRecords(type) {
-  const recordMap = useRecordMap(type);
+  const recordMap = useRecordState((state) => state.records[type]);
   return useMemo(() => [...recordMap.values()], [recordMap]);
 }
 
@@ -22,6 +18,13 @@ export function useRecord(type, id) {
 /** Returns 'loading', 'partial' (only the first screenful is there) or 'loaded'. */
 export function useLoadState(type) {
   return useRecordState((state) => state.loadStates[type]);
+}
+
+/** Returns the user's own documents, followed by those shared with the user. */
+export function useAllDocuments() {
+  const ownDocuments = useRecords('document');
+  const sharedDocuments = useRecords('sharedDocument');
+  return useMemo(() => ownDocuments.concat(sharedDocuments), [ownDocuments, sharedDocuments]);
 }
 
 /** Returns the user's own document or the shared document with this id. */

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
-import { AppError } from '../domain/errors';
 import { getErrorText } from '../i18n/getErrorText';
+import { reportUnexpectedError } from '../services/errorReporting';
 import { useServices } from './useServices';
 
 /** Holds the function that replaces the visible toast. */
@@ -14,9 +14,7 @@ export function useToast() {
     () => ({
       showToast: (message, { onUndo } = {}) => setToast({ message, onUndo }),
       showErrorToast(error) {
-        if (!(error instanceof AppError)) {
-          errorReporter.report(error);
-        }
+        reportUnexpectedError(errorReporter, error);
         setToast({ message: getErrorText(error), isError: true });
       },
     }),

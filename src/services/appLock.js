@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../domain/errors';
+import { MINUTE_MS } from '../domain/time';
 import { i18n } from '../i18n';
 
 const PRIVACY_REASON = 'appLock';
 /** A picker or share sheet that stays open for longer than this counts as leaving the app. */
-export const SYSTEM_PROMPT_TIMEOUT_MS = 5 * 60_000;
+export const SYSTEM_PROMPT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /**
  * Requires the device's screen lock when the app opens or returns from the background.

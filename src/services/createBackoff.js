@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '../domain/time';
+
 const MIN_DELAY_MS = 2000;
-const MAX_DELAY_MS = 5 * 60_000;
+const MAX_DELAY_MS = 5 * MINUTE_MS;
 
 /** Calls `retry` after a delay that doubles with each `scheduleRetry` since the last `reset`. */
 export function createBackoff(retry) {

@@ -20,11 +20,11 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
   const encryptedStorage = createEncryptedStorage({ storage, keychain, crypto, userId });
   const cache = createEntryCache();
   const { state } = cache;
-  const limitConcurrency = pLimit(1);
+  const enqueueTask = pLimit(1);
   let isClosed = false;
 
   function runExclusively(task) {
-    return limitConcurrency(() => {
+    return enqueueTask(() => {
       if (isClosed) {
         throw new AppError('signed-out', 'The record store is closed');
       }
@@ -169,8 +169,10 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
   /** Rejects all later operations and resolves once the running one has finished. */
   function close() {
     isClosed = true;
-    return limitConcurrency(() => undefined);
+    return enqueueTask(() => undefined);
   }
+
+  const listRecords = (type) => [...state.getState().records[type].values()];
 
   return {
     state,
@@ -185,6 +187,7 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
     getEntry: cache.getEntry,
     hasEntry: (type, id) => cache.getEntry(type, id) !== null,
     getRecord: (type, id) => state.getState().records[type].get(id) ?? null,
-    listRecords: (type) => [...state.getState().records[type].values()],
+    listRecords,
+    listAllDocuments: () => listRecords('document').concat(listRecords('sharedDocument')),
   };
 }

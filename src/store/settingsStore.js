@@ -15,7 +15,7 @@ const DEFAULT_SETTINGS = {
 /** The device's settings. They belong to no account and survive sign-out. */
 export function createSettingsStore({ storage }) {
   const store = createStore(() => DEFAULT_SETTINGS);
-  const limitConcurrency = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function load() {
     store.setState({ ...(await readAppValue(storage, SETTINGS_VALUE)) });
@@ -23,7 +23,7 @@ export function createSettingsStore({ storage }) {
 
   /** Reads before it writes, so that defaults never replace a value that failed to load. */
   function update(changes) {
-    return limitConcurrency(async () => {
+    return runExclusively(async () => {
       await load();
       await writeAppValue(storage, SETTINGS_VALUE, { ...store.getState(), ...changes });
       store.setState(changes);

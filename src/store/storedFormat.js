@@ -3,7 +3,7 @@ import { AppError } from '../domain/errors';
 const FORMAT_VERSION = 1;
 const APP_KEY_PREFIX = 'valise/';
 
-export function getAppKey(name) {
+function getAppKey(name) {
   return `${APP_KEY_PREFIX}${name}`;
 }
 

@@ -4,7 +4,7 @@ import { createSystemPrompts } from '../../src/services/systemPrompts';
 import { createSettingsStore } from '../../src/store/settingsStore';
 
 export const TEST_USER = { id: 'user-1', email: 'user-1@example.com', displayName: 'Test User' };
-export const TEST_DEVICE_ID = 'device-1';
+const TEST_DEVICE_ID = 'device-1';
 
 const stopFunctions = [];
 

@@ -22,7 +22,7 @@ export async function saveLockedNote(services, id, fields, { usesBiometrics = fa
 export async function openUnlockedEditor(services, id, password = NOTE_PASSWORD) {
   const note = services.recordStore.getRecord('note', id);
   const { key } = await services.noteLocks.unlockWithPassword(note, password);
-  services.noteEditors.handKey(id, key);
+  services.noteEditors.setPendingKey(id, key);
   return openEditor(services, id);
 }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export const PAGE_SIZE = { width: 400, height: 300 };
+const PAGE_SIZE = { width: 400, height: 300 };
 export const COLORS = {
   red: [220, 40, 40],
   green: [40, 160, 80],

@@ -17,7 +17,7 @@ import {
 } from './storedFiles';
 import { createIncompleteError, verifyUpload } from './verifyUpload';
 
-export const PREVIOUS_FILE_RETENTION_MS = 30 * DAY_MS;
+const PREVIOUS_FILE_RETENTION_MS = 30 * DAY_MS;
 
 /** Returns the `previousFile` of `record` while it can be restored, and null otherwise. */
 export function getRestorableFile({ previousFile }, nowMs) {

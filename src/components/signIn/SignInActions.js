@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isTransientError } from '../../domain/errors';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { reportPermanentError } from '../../services/errorReporting';
 import { sizes, spacing } from '../../theme';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
@@ -17,7 +17,7 @@ export default function SignInActions() {
   const signIn = useMutation({
     mutationFn: () => session.signIn(),
     gcTime: 0,
-    onError: (error) => !isTransientError(error) && errorReporter.report(error),
+    onError: (error) => reportPermanentError(errorReporter, error),
   });
   return (
     <View style={styles.actions}>

@@ -15,7 +15,7 @@ export function createTextSchema(maxLength, tooLongKey) {
   return z.string().normalize('NFC').trim().max(maxLength, tooLongKey);
 }
 
-export const tagSchema = createTextSchema(LIMITS.tagLength, 'validation.tagTooLong').min(1);
+const tagSchema = createTextSchema(LIMITS.tagLength, 'validation.tagTooLong').min(1);
 export const tagsSchema = z.array(tagSchema).max(LIMITS.tagCount, 'validation.tooManyTags');
 export const descriptionSchema = createTextSchema(
   LIMITS.descriptionLength,

@@ -7,7 +7,7 @@ import { documentAddressSchema } from './requests';
 const MAX_CHUNK_BASE64_LENGTH = 4 * Math.ceil(FILE_CHUNK_BYTES / 3);
 
 /** `<ownerId>/<documentId>/<fileId>` */
-export const fileKeySchema = z.templateLiteral([idSchema, '/', idSchema, '/', idSchema]);
+const fileKeySchema = z.templateLiteral([idSchema, '/', idSchema, '/', idSchema]);
 
 export const fileRequestSchema = z.strictObject({ fileKey: fileKeySchema });
 

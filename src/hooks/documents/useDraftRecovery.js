@@ -16,7 +16,7 @@ export function useDraftRecovery() {
           router.navigate({ pathname: '/document/form', params });
         }
       })
-      .catch((error) => errorReporter.report(error));
+      .catch(errorReporter.report);
     return () => {
       isMounted = false;
     };

@@ -1,13 +1,9 @@
 import { useMemo } from 'react';
 import { listPinnedDocuments } from '../../domain/documentList';
-import { useRecords } from '../useRecords';
+import { useAllDocuments } from '../useRecords';
 
 /** Returns the pinned documents, own and shared, in card order. */
 export function usePinnedDocuments() {
-  const ownDocuments = useRecords('document');
-  const sharedDocuments = useRecords('sharedDocument');
-  return useMemo(
-    () => listPinnedDocuments(ownDocuments.concat(sharedDocuments)),
-    [ownDocuments, sharedDocuments],
-  );
+  const documents = useAllDocuments();
+  return useMemo(() => listPinnedDocuments(documents), [documents]);
 }

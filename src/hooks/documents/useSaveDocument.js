@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { pickChangedFields } from '../../domain/documentForm';
-import { AppError } from '../../domain/errors';
+import { pickChangedFields } from '../../domain/recordTypes';
 import { getDocumentReminderMs } from '../../domain/reminderTimes';
+import { reportUnexpectedError } from '../../services/errorReporting';
 import { useServices } from '../useServices';
 
 /** Returns `saveDocument(values)`, which calls `onSaved` once, and the error of its last attempt. */
@@ -36,9 +36,7 @@ export function useSaveDocument({ documentId, isNew, initialValues }, onSaved) {
     } catch (error) {
       hasStartedRef.current = false;
       setSaveError(error);
-      if (!(error instanceof AppError)) {
-        errorReporter.report(error);
-      }
+      reportUnexpectedError(errorReporter, error);
     }
   }
 

@@ -7,7 +7,7 @@ export function useCameraPermission() {
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   const refreshPermission = useCallback(
-    () => pickers.isCameraDenied().then(setIsCameraDenied, (error) => errorReporter.report(error)),
+    () => pickers.isCameraDenied().then(setIsCameraDenied, errorReporter.report),
     [pickers, errorReporter],
   );
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getDisplayedFile } from '../../domain/documentFile';
-import { reportUnexpectedError } from '../../services/files/reportUnexpectedError';
+import { reportFileError } from '../../services/errorReporting';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 import { useIsFileCached } from './useIsFileCached';
@@ -20,7 +20,7 @@ export function usePreviewUri(document) {
     let isCurrent = true;
     readPreviewUri().then(
       (uri) => isCurrent && setPreview({ previewKey, uri }),
-      (error) => reportUnexpectedError(errorReporter, error),
+      (error) => reportFileError(errorReporter, error),
     );
     return () => {
       isCurrent = false;

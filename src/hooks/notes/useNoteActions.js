@@ -27,7 +27,7 @@ export function useNoteActions() {
   );
 
   function openUnlockedNote(key) {
-    noteEditors.handKey(lockedNoteId, key);
+    noteEditors.setPendingKey(lockedNoteId, key);
     setLockedNoteId(null);
     router.navigate(`/note/${lockedNoteId}`);
   }

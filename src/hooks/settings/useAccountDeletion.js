@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../domain/errors';
+import { reportUnexpectedError } from '../../services/errorReporting';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
@@ -25,6 +26,6 @@ export function useAccountDeletion() {
       await session.deleteAccount();
     },
     onSuccess: () => showToast(t('settings.deleteAccount.deleted')),
-    onError: (error) => !(error instanceof AppError) && errorReporter.report(error),
+    onError: (error) => reportUnexpectedError(errorReporter, error),
   });
 }

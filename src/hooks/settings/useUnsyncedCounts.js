@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
-import { useRecords } from '../useRecords';
+import { useAllDocuments } from '../useRecords';
 import { useSync } from '../useSync';
 
 /** Returns how many changes and files exist only on this device. */
 export function useUnsyncedCounts() {
   const changeCount = useSync((state) => state.pendingCount);
-  const documents = useRecords('document');
-  const sharedDocuments = useRecords('sharedDocument');
+  const documents = useAllDocuments();
   const fileCount = useMemo(
-    () => [...documents, ...sharedDocuments].filter((document) => document.local.upload).length,
-    [documents, sharedDocuments],
+    () => documents.filter((document) => document.local.upload).length,
+    [documents],
   );
   return { changeCount, fileCount };
 }

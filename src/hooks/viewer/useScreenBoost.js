@@ -12,7 +12,7 @@ export function useScreenBoost(isEnabled) {
 
       function setBoosted(isBoosted) {
         const change = isBoosted ? screenControls.boostScreen() : screenControls.restoreScreen();
-        change.catch((error) => errorReporter.report(error));
+        change.catch(errorReporter.report);
       }
 
       setBoosted(appState.getState() === 'active');

@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
 import { createBackoff } from '../createBackoff';
+import { reportFileError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
-import { reportUnexpectedError } from './reportUnexpectedError';
 
 const MAINTENANCE_DELAY_MS = 500;
 
@@ -35,17 +35,15 @@ export function createCacheMaintenance(context) {
 
   function handleError(error) {
     isWaitingForSync = true;
-    reportUnexpectedError(errorReporter, error);
+    reportFileError(errorReporter, error);
   }
 
   /** Returns the documents with a cached file that has been replaced on the server. */
   function listSupersededDocuments() {
-    return ['document', 'sharedDocument']
-      .flatMap((type) => recordStore.listRecords(type))
-      .filter(({ id, fileKey }) => {
-        const cachedKey = cacheHistory.getEntry(id)?.file.fileKey;
-        return cachedKey !== fileKey && cachedKey !== undefined;
-      });
+    return recordStore.listAllDocuments().filter(({ id, fileKey }) => {
+      const cachedKey = cacheHistory.getEntry(id)?.file.fileKey;
+      return cachedKey !== fileKey && cachedKey !== undefined;
+    });
   }
 
   function canRetry(fileKey) {

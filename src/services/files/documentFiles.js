@@ -1,14 +1,14 @@
 import { getDisplayedFile } from '../../domain/documentFile';
 import { AppError } from '../../domain/errors';
+import { reportFileError } from '../errorReporting';
 import { isUnusableEntryError } from './fileCache';
-import { reportUnexpectedError } from './reportUnexpectedError';
 
 /** Opens the file and the preview of an own or shared document. */
 export function createDocumentFiles(context) {
   const { fileCache, cacheHistory, cacheMaintenance, downloader, imageLoader, errorReporter } =
     context;
 
-  const handleError = (error) => reportUnexpectedError(errorReporter, error);
+  const handleError = (error) => reportFileError(errorReporter, error);
 
   /** Returns the cached file that the current file of `document` replaced, or null. */
   async function findPreviousFile(document) {

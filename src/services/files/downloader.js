@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/errors';
 import { FILE_CHUNK_BYTES } from '../../domain/limits';
+import { createDeduplicator } from './createDeduplicator';
 
 const RANGE_BYTES = 4 * FILE_CHUNK_BYTES;
 const MAX_IMAGE_BYTES = 16 * FILE_CHUNK_BYTES;
@@ -18,20 +19,10 @@ export function createDownloader({
   cacheCleaner,
 }) {
   const store = createStore(() => ({ downloads: {} }));
-  const activeDownloads = new Map();
+  const deduplicateDownload = createDeduplicator();
 
   function setDownload(fileKey, download) {
     store.setState(({ downloads }) => ({ downloads: { ...downloads, [fileKey]: download } }));
-  }
-
-  function deduplicateDownload(fileKey, download) {
-    if (!activeDownloads.has(fileKey)) {
-      activeDownloads.set(
-        fileKey,
-        download().finally(() => activeDownloads.delete(fileKey)),
-      );
-    }
-    return activeDownloads.get(fileKey);
   }
 
   async function resolveUrl(fileKey) {

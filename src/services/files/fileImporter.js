@@ -32,7 +32,7 @@ export function createFileImporter(context) {
       if (error.code === 'unsupported-file') {
         throw error;
       }
-      // A renderer that ran out of time or memory costs the preview, not the document.
+      // After a renderer timeout or crash, the PDF is imported without a preview.
       errorReporter.report(error);
       return content;
     }
@@ -107,7 +107,7 @@ export function createFileImporter(context) {
   async function recoverInterruptedPick() {
     await recordStore.waitUntilLoaded();
     try {
-      // The pending photo lies among the temporary files, so it is imported before they go.
+      // The pending photo is a temporary file, so it is imported before those are removed.
       const pendingFiles = await pickers.takePendingFiles();
       return pendingFiles.length > 0 ? await importFiles(pendingFiles) : null;
     } finally {

@@ -13,7 +13,7 @@ export function createFileSharing(context) {
   function removeLater(directoryUri) {
     const timer = setTimeout(() => {
       removalTimers.delete(timer);
-      fileSystem.removeDirectory(directoryUri).catch((error) => errorReporter.report(error));
+      fileSystem.removeDirectory(directoryUri).catch(errorReporter.report);
     }, ANDROID_SHARE_LIFETIME_MS);
     removalTimers.add(timer);
   }

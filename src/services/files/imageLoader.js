@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { MIME_TYPES } from '../../domain/fileType';
+import { createDeduplicator } from './createDeduplicator';
 import { createDataUri } from './dataUri';
 import { isUnusableEntryError } from './fileCache';
 import { isStagedKey } from './stagedKeys';
@@ -13,20 +14,20 @@ export function createImageLoader({ crypto, fileCache, downloader }) {
   const limitDownloads = pLimit(MAX_PARALLEL_DOWNLOAD_COUNT);
   // A Map iterates in insertion order, so its first key is the least recently used.
   const uris = new Map();
-  const activeReads = new Map();
+  const deduplicateRead = createDeduplicator();
   let characterCount = 0;
 
-  function forgetUri(imageKey) {
+  function evictUri(imageKey) {
     characterCount -= uris.get(imageKey)?.length ?? 0;
     uris.delete(imageKey);
   }
 
-  function rememberUri(imageKey, uri) {
-    forgetUri(imageKey);
+  function cacheUri(imageKey, uri) {
+    evictUri(imageKey);
     uris.set(imageKey, uri);
     characterCount += uri.length;
     while (characterCount > MEMORY_BUDGET_CHARACTERS) {
-      forgetUri(uris.keys().next().value);
+      evictUri(uris.keys().next().value);
     }
     return uri;
   }
@@ -34,7 +35,7 @@ export function createImageLoader({ crypto, fileCache, downloader }) {
   async function decryptUri(imageKey) {
     try {
       const bytes = await fileCache.readBytes(imageKey);
-      return rememberUri(imageKey, createDataUri(crypto, bytes, MIME_TYPES.jpeg));
+      return cacheUri(imageKey, createDataUri(crypto, bytes, MIME_TYPES.jpeg));
     } catch (error) {
       if (!isUnusableEntryError(error)) {
         throw error;
@@ -49,15 +50,9 @@ export function createImageLoader({ crypto, fileCache, downloader }) {
   /** Returns the URI of `imageKey` without using the network, or null. */
   async function readCachedUri(imageKey) {
     if (uris.has(imageKey)) {
-      return rememberUri(imageKey, uris.get(imageKey));
+      return cacheUri(imageKey, uris.get(imageKey));
     }
-    if (!activeReads.has(imageKey)) {
-      activeReads.set(
-        imageKey,
-        decryptUri(imageKey).finally(() => activeReads.delete(imageKey)),
-      );
-    }
-    return activeReads.get(imageKey);
+    return deduplicateRead(imageKey, () => decryptUri(imageKey));
   }
 
   /**

@@ -3,8 +3,9 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { getDocumentRecordType } from '../../domain/documentFile';
 import { AppError, isTransientError } from '../../domain/errors';
+import { reportFileError } from '../errorReporting';
+import { subscribeToChanges } from '../subscribeToChanges';
 import { subscribeToResume } from '../subscribeToResume';
-import { reportUnexpectedError } from './reportUnexpectedError';
 
 /**
  * Uploads the `local.upload` of own and shared documents, one at a time. The records are the queue,
@@ -21,12 +22,10 @@ export function createUploadQueue(context) {
   let isStopped = false;
   let unsubscribers = [];
 
-  const handleError = (error) => reportUnexpectedError(errorReporter, error);
+  const handleError = (error) => reportFileError(errorReporter, error);
 
   function listPendingDocuments() {
-    return ['document', 'sharedDocument'].flatMap((type) =>
-      recordStore.listRecords(type).filter((document) => document.local.upload),
-    );
+    return recordStore.listAllDocuments().filter((document) => document.local.upload);
   }
 
   function isCurrentUpload(document) {
@@ -87,7 +86,7 @@ export function createUploadQueue(context) {
   }
 
   /** The server accepts a file only after its document, so a failed sync fails the upload. */
-  async function reflectSyncFailure(document) {
+  async function propagateSyncFailure(document) {
     const { status, error } = sync.store.getState();
     const syncError = document.syncError ?? (status === 'failed' ? error : null);
     if (syncError && !document.local.upload.error) {
@@ -102,7 +101,7 @@ export function createUploadQueue(context) {
   async function processDocument(document, isRetry) {
     const { error } = document.local.upload;
     if (document.revision === 0) {
-      await reflectSyncFailure(document);
+      await propagateSyncFailure(document);
     } else if (!error || error.isSyncError || (isRetry && isTransientError(error))) {
       if (error) {
         await setError(document, null);
@@ -132,11 +131,8 @@ export function createUploadQueue(context) {
     return queuedPass;
   }
 
-  function handleRecordsChange(state, previousState) {
-    const hasChanged = ['document', 'sharedDocument'].some(
-      (type) => state.records[type] !== previousState.records[type],
-    );
-    const uploads = hasChanged ? listPendingDocuments().map(({ local }) => local.upload) : [];
+  function handleDocumentsChange() {
+    const uploads = listPendingDocuments().map(({ local }) => local.upload);
     for (const upload of uploads.filter(({ fileKey }) => !committedKeys.has(fileKey))) {
       committedKeys.add(upload.fileKey);
       uploadBuilder.commitUpload(upload).catch(handleError);
@@ -162,7 +158,11 @@ export function createUploadQueue(context) {
 
   function start() {
     unsubscribers = [
-      recordStore.state.subscribe(handleRecordsChange),
+      subscribeToChanges(
+        recordStore.state,
+        (state) => [state.records.document, state.records.sharedDocument],
+        handleDocumentsChange,
+      ),
       sync.store.subscribe(({ status }) => status === 'failed' && run()),
       subscribeToResume(context, () => {
         isRetryRequested = true;

@@ -13,12 +13,12 @@ import { getLocalDate } from '../../domain/time';
 
 export function createItemActions({ clock, recordStore, records }) {
   // Each change is computed from the result of the previous one, so a double tap applies once.
-  const runExclusive = pLimit(1);
+  const runExclusively = pLimit(1);
   const lastCreation = createStore(() => ({}));
 
   /** Saves `getChanges(task)`. Resolves with a function that reverts it, or null if it is empty. */
   function updateTask(id, getChanges) {
-    return runExclusive(async () => {
+    return runExclusively(async () => {
       const task = recordStore.getRecord('item', id);
       if (!task) {
         throw new AppError('not-found', `Item "${id}" does not exist`);

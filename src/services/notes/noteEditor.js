@@ -15,6 +15,7 @@ import {
   mergeMetadata,
   pickMetadata,
 } from '../../domain/noteDraft';
+import { reportUnexpectedError } from '../errorReporting';
 
 const AUTOSAVE_DELAY_MS = 600;
 const AUTOSAVE_MAX_DELAY_MS = 5000;
@@ -36,7 +37,7 @@ export function createNoteEditor(
     isDirty: false,
     saveError: null,
   }));
-  const runExclusive = pLimit(1);
+  const runExclusively = pLimit(1);
   /** The stored content that the draft's text derives from. */
   let base = { text: '', body: null };
   let savedMetadata = EMPTY_METADATA;
@@ -140,7 +141,7 @@ export function createNoteEditor(
     }
   }
 
-  function forgetConcealedText() {
+  function clearConcealedText() {
     if (store.getState().isConcealed && !hasUnsavedText()) {
       lock = null;
       base = { ...base, text: '' };
@@ -151,19 +152,17 @@ export function createNoteEditor(
   /** Saves now. Resolves with whether storage accepted the draft, and never rejects. */
   function flush() {
     scheduleSave.cancel();
-    return runExclusive(async () => {
+    return runExclusively(async () => {
       try {
         if (store.getState().isDirty && !isDiscarded) {
           await writeDraft(lock);
         }
         store.setState({ saveError: null });
-        forgetConcealedText();
+        clearConcealedText();
         return true;
       } catch (error) {
         store.setState({ saveError: error });
-        if (!(error instanceof AppError)) {
-          errorReporter.report(error);
-        }
+        reportUnexpectedError(errorReporter, error);
         return false;
       }
     });
@@ -171,13 +170,13 @@ export function createNoteEditor(
 
   const scheduleSave = debounce(flush, AUTOSAVE_DELAY_MS, { maxWait: AUTOSAVE_MAX_DELAY_MS });
 
-  function edit(changes) {
+  function editDraft(changes) {
     updateState(changes);
     scheduleSave();
   }
 
   function replaceLock(createLock) {
-    return runExclusive(async () => {
+    return runExclusively(async () => {
       if (store.getState().isConcealed) {
         throw new AppError('note-locked', 'The lock of a concealed note cannot be changed');
       }
@@ -204,8 +203,8 @@ export function createNoteEditor(
     store,
     flush,
     followRecord,
-    setText: (text) => edit({ text }),
-    setMetadata: (changes) => edit({ metadata: { ...store.getState().metadata, ...changes } }),
+    setText: (text) => editDraft({ text }),
+    setMetadata: (changes) => editDraft({ metadata: { ...store.getState().metadata, ...changes } }),
     /** Sets or changes the lock. `options` is `{ password, usesBiometrics }`. */
     setLock: (options) => replaceLock(() => noteLocks.createLock(options)),
     removeLock: () => replaceLock(() => null),
@@ -231,7 +230,7 @@ export function createNoteEditor(
       const conceal = () => lock !== null && store.setState({ isConcealed: true });
       conceal();
       // A lock that is still being set applies only when its turn in the queue ends.
-      runExclusive(conceal);
+      runExclusively(conceal);
       return flush();
     },
 

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors';
+import { subscribeToChanges } from '../subscribeToChanges';
 import { createNoteEditor } from './noteEditor';
 
 /** Creates note editors and connects the open ones to the store, sync and the app's state. */
@@ -8,24 +9,18 @@ export function createNoteEditors(context) {
   /** Closed editors whose draft storage refused. They stay connected, and resume when reopened. */
   const unsavedEditors = new Set();
   const listEditors = () => [...openEditors, ...unsavedEditors];
-  let subscriptions = [];
-  /** A key on its way from the list's unlock prompt to the editor that opens next. */
-  let handedKey = null;
+  let unsubscribers = [];
+  /** The key that the list's unlock prompt obtained for the editor that opens next. */
+  let pendingKey = null;
 
   const isInBackground = () => appState.getState() === 'background' && !systemPrompts.isOpen();
 
   function handleAppStateChange(state) {
     if (isInBackground()) {
-      handedKey = null;
+      pendingKey = null;
       listEditors().forEach((editor) => editor.suspend());
     } else if (state !== 'active') {
       listEditors().forEach((editor) => editor.flush());
-    }
-  }
-
-  function handleStoreChange(state, previousState) {
-    if (state.records.note !== previousState.records.note) {
-      listEditors().forEach((editor) => editor.followRecord());
     }
   }
 
@@ -46,18 +41,18 @@ export function createNoteEditors(context) {
       return [...unsavedEditors].find(isResumable) ?? createNoteEditor(context, noteId);
     },
 
-    handKey(noteId, key) {
-      handedKey = isInBackground() ? null : { noteId, key };
+    setPendingKey(noteId, key) {
+      pendingKey = isInBackground() ? null : { noteId, key };
     },
 
     open(editor) {
       unsavedEditors.delete(editor);
       openEditors.add(editor);
       editor.followRecord();
-      if (handedKey?.noteId === editor.store.getState().noteId) {
-        reveal(editor, handedKey.key);
+      if (pendingKey?.noteId === editor.store.getState().noteId) {
+        reveal(editor, pendingKey.key);
       }
-      handedKey = null;
+      pendingKey = null;
     },
 
     /** Saves and locks the editor's note. Throws `note-unsaved` when storage refuses the draft. */
@@ -75,9 +70,13 @@ export function createNoteEditors(context) {
     },
 
     start() {
-      subscriptions = [
+      unsubscribers = [
         appState.subscribe(handleAppStateChange),
-        recordStore.state.subscribe(handleStoreChange),
+        subscribeToChanges(
+          recordStore.state,
+          (state) => [state.records.note],
+          () => listEditors().forEach((editor) => editor.followRecord()),
+        ),
         records.subscribeToConflicts((conflict) =>
           listEditors().forEach((editor) => editor.continueInCopy(conflict)),
         ),
@@ -85,11 +84,11 @@ export function createNoteEditors(context) {
     },
 
     stop() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
       listEditors().forEach((editor) => editor.discard());
       openEditors.clear();
       unsavedEditors.clear();
-      handedKey = null;
+      pendingKey = null;
     },
   };
 }

@@ -8,7 +8,7 @@ export function createNoteLocks(context, cipher) {
   const { biometrics, crypto, errorReporter, keychain, recordStore, systemPrompts, user } = context;
   const throttle = createUnlockThrottle(context);
   // Attempts run one at a time, so that none starts before the previous failure is counted.
-  const runExclusive = pLimit(1);
+  const runExclusively = pLimit(1);
   const saltsWithoutBiometricKey = new Set();
 
   // Named by salt rather than note id, so that a conflict copy opens with the same entry.
@@ -67,7 +67,7 @@ export function createNoteLocks(context, cipher) {
      * Resolves with `{ status: 'unlocked', key }`, `{ status: 'waiting' }`, or
      * `{ status: 'wrongPassword', remainingWaitMs, remainingAttemptCount }`.
      */
-    unlockWithPassword: (note, password) => runExclusive(() => checkPassword(note, password)),
+    unlockWithPassword: (note, password) => runExclusively(() => checkPassword(note, password)),
 
     /**
      * Resolves with `{ status: 'unlocked', key }`, or status 'cancelled' or 'unavailable'. After

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
-import { isTransientError } from '../../domain/errors';
 import { createLogRecord, upsertRecords } from '../../domain/reminderLog';
 import { createDocumentReminder } from '../../domain/reminders';
+import { reportPermanentError } from '../errorReporting';
 
 /** Registers the push token, and notifies for a backup push whose reminder this device lacks. */
 export function createBackupPush(context, { scheduler, reminders }) {
@@ -43,9 +43,9 @@ export function createBackupPush(context, { scheduler, reminders }) {
     await reminders.reconcile();
   }
 
-  function reportUnexpectedError(error) {
-    if (!isTransientError(error) && error.code !== 'signed-out') {
-      errorReporter.report(error);
+  function handleRegistrationError(error) {
+    if (error.code !== 'signed-out') {
+      reportPermanentError(errorReporter, error);
     }
   }
 
@@ -55,7 +55,7 @@ export function createBackupPush(context, { scheduler, reminders }) {
       // A finished sync shows that the server is reachable, and follows every return to the app.
       sync.store.subscribe(({ status }, previousState) => {
         if (status === 'idle' && previousState.status === 'syncing') {
-          registerToken().catch(reportUnexpectedError);
+          registerToken().catch(handleRegistrationError);
         }
       }),
     ];

@@ -43,12 +43,12 @@ export async function reconcileNotifications(
     return !isReplaceable && !isLeftToSystem(listed);
   }
 
-  async function cancel({ id }) {
+  async function cancelNotification({ id }) {
     await notifications.cancel(id);
     pending.delete(id);
   }
 
-  async function register(notification) {
+  async function registerNotification(notification) {
     const { id } = notification;
     if (pending.has(id) && (isDue(notification) || isLeftToSystem(pending.get(id)))) {
       return;
@@ -77,10 +77,10 @@ export async function reconcileNotifications(
   }
 
   // Cancelling first keeps the pending count within the limit at every moment.
-  await applyEach(cancel, listedNotifications.filter(needsCancellation));
+  await applyEach(cancelNotification, listedNotifications.filter(needsCancellation));
   if (isPermitted) {
     await applyEach(
-      register,
+      registerNotification,
       plannedNotifications.filter((entry) => isAlarmStateUnknown || !isUnchanged(entry)),
     );
   }

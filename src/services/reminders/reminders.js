@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { hasReminderSound } from '../../domain/reminderTimes';
+import { subscribeToChanges } from '../subscribeToChanges';
 import { TEST_NOTIFICATION_ID, buildNotification } from './notificationContent';
 
 /** Planning waits this long after a change, so that the screen shows the change first. */
@@ -7,15 +8,6 @@ export const PLANNING_DELAY_MS = 300;
 export const RETRY_DELAY_MS = 5000;
 export const TEST_DELAY_SECONDS = 5;
 const MAX_RETRY_COUNT = 3;
-
-function subscribeToChanges(observedStore, selectValues, listener) {
-  return observedStore.subscribe((state, previousState) => {
-    const previousValues = selectValues(previousState);
-    if (selectValues(state).some((value, index) => value !== previousValues[index])) {
-      listener();
-    }
-  });
-}
 
 /** Decides when the scheduler runs, and offers the reminder operations that screens use. */
 export function createReminders(context, { store, scheduler, deliveryStatus }) {

@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import pLimit from 'p-limit';
 import { MAX_PENDING_COUNTS, planNotifications } from '../../domain/notificationPlan';
-import { applyOutcome, refreshLog } from '../../domain/reminderLog';
+import { applyOutcome, getRecordFireMs, refreshLog } from '../../domain/reminderLog';
 import { isOccurrenceOpen } from '../../domain/reminders';
 import { TEST_NOTIFICATION_ID, createNotificationBuilder } from './notificationContent';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -53,7 +53,7 @@ export function createScheduler(context, { store, deliveryStatus }) {
       .filter(({ state, isAcknowledged }) => state === 'missed' && !isAcknowledged)
       .flatMap((record) => {
         const source = recordStore.getRecord(record.sourceType, record.sourceId);
-        const fireAt = Date.parse(record.fireAt);
+        const fireAt = getRecordFireMs(record);
         return isOccurrenceOpen(record, source) ? { ...record, fireAt, title: source.title } : [];
       });
   }

@@ -8,7 +8,7 @@ const ACCOUNTS_VALUE = 'accounts';
  * 'expired' (kept until that user signs in again) or 'erasing' (resumed after an interruption).
  */
 export function createDeviceAccounts({ storage, keychain, fileSystem }) {
-  const limitConcurrency = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function listAccounts() {
     return (await readAppValue(storage, ACCOUNTS_VALUE)) ?? [];
@@ -16,7 +16,7 @@ export function createDeviceAccounts({ storage, keychain, fileSystem }) {
 
   /** Replaces the account with `getNextAccount(account)`; undefined means absent. */
   function updateAccount(userId, getNextAccount) {
-    return limitConcurrency(async () => {
+    return runExclusively(async () => {
       const accounts = await listAccounts();
       const account = getNextAccount(accounts.find(({ user }) => user.id === userId));
       const otherAccounts = accounts.filter(({ user }) => user.id !== userId);

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { isTransientError } from '../../domain/errors';
+import { reportPermanentError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
 import { createDeviceAccounts } from './deviceAccounts';
 
@@ -23,12 +23,6 @@ export function createSession(context, createAccountServices) {
   let isStopped = false;
 
   const getSignedInUserId = () => store.getState().user?.id ?? null;
-
-  function reportUnexpectedError(error) {
-    if (!isTransientError(error)) {
-      errorReporter.report(error);
-    }
-  }
 
   function openAccount({ user, deviceId }) {
     if (isStopped) {
@@ -79,7 +73,7 @@ export function createSession(context, createAccountServices) {
   }
 
   function checkExpiredAccounts() {
-    return eraseDeletedAccounts().catch(reportUnexpectedError);
+    return eraseDeletedAccounts().catch((error) => reportPermanentError(errorReporter, error));
   }
 
   async function expireSession(authUserId) {

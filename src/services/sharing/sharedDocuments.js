@@ -1,5 +1,5 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { isTransientError } from '../../domain/errors';
+import { reportPermanentError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
 
 /**
@@ -42,8 +42,8 @@ export function createSharedDocuments(context) {
       }
       return documents.length;
     } catch (error) {
-      if (!isTransientError(error) && !signal.aborted) {
-        errorReporter.report(error);
+      if (!signal.aborted) {
+        reportPermanentError(errorReporter, error);
       }
       throw error;
     }

@@ -5,7 +5,7 @@ function getAddress(document) {
 
 /** The online-only sharing calls. `linkId` and `commentId` make a retry idempotent. */
 export function createSharing({ api, records }) {
-  const callFor = (name) => (document, input) =>
+  const createCall = (name) => (document, input) =>
     api.call(name, { ...getAddress(document), ...input });
 
   async function restorePreviousFile(document) {
@@ -17,13 +17,13 @@ export function createSharing({ api, records }) {
   }
 
   return {
-    listShares: callFor('listShares'),
-    grantAccess: callFor('grantAccess'),
-    revokeGrant: callFor('revokeGrant'),
-    createShareLink: callFor('createShareLink'),
-    revokeShareLink: callFor('revokeShareLink'),
-    listComments: callFor('listComments'),
-    addComment: callFor('addComment'),
+    listShares: createCall('listShares'),
+    grantAccess: createCall('grantAccess'),
+    revokeGrant: createCall('revokeGrant'),
+    createShareLink: createCall('createShareLink'),
+    revokeShareLink: createCall('revokeShareLink'),
+    listComments: createCall('listComments'),
+    addComment: createCall('addComment'),
     restorePreviousFile,
     getLinkUrl: (link) => `${api.baseUrl}${link.path}`,
   };

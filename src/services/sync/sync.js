@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError, isTransientError } from '../../domain/errors';
+import { AppError } from '../../domain/errors';
 import { createBackoff } from '../createBackoff';
+import { reportPermanentError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
 import { createChangePuller } from './changePuller';
 import { createMutationPusher } from './mutationPusher';
@@ -50,9 +51,7 @@ export function createSync(context) {
   }
 
   function handleFailure(error) {
-    if (!isTransientError(error)) {
-      errorReporter.report(error);
-    }
+    reportPermanentError(errorReporter, error);
     store.setState({ status: error.code === 'offline' ? 'offline' : 'failed', error });
     backoff.scheduleRetry();
   }

@@ -14,7 +14,7 @@ async function pickFile({ page }, file) {
 }
 
 /** Returns the record of the document called `title`, or undefined. */
-export function findDocument({ evaluate }, title) {
+function findDocument({ evaluate }, title) {
   return evaluate(
     ({ recordStore }, expectedTitle) =>
       recordStore.listRecords('document').find((document) => document.title === expectedTitle),

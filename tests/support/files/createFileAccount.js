@@ -7,7 +7,7 @@ import { createFileServices } from '../../../src/services/files';
 import { TEST_USER, createTestAccount } from '../createTestAccount';
 import { buildDocumentFields } from '../recordFields';
 
-export const NOW_MS = Date.parse('2027-06-15T12:00:00Z');
+const NOW_MS = Date.parse('2027-06-15T12:00:00Z');
 const CREATED_AT = new Date(NOW_MS).toISOString();
 
 /** Answers the callables that an upload involves, for the documents of `serverDocuments`. */
