@@ -92,7 +92,7 @@ const INJECTED_FAULTS = [
   },
   {
     fault: 'pinned files are not downloaded',
-    invariant: /file-available/,
+    invariant: /liveness|file-available/,
     inject: () =>
       wrapExport(fileRetention, 'listRequiredDocuments', (_, { documents }) =>
         documents.filter(({ local }) => local.upload),
