@@ -2,6 +2,7 @@ import { gcm } from '@noble/ciphers/aes.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
+import { decodeBase64 } from '../../../pdf-viewer/app/base64';
 
 const KEY_BITS = 256;
 const ARGUMENT_LIMIT = 8192;
@@ -12,15 +13,6 @@ function encodeBase64(bytes) {
     binaryText += String.fromCharCode.apply(null, bytes.subarray(offset, offset + ARGUMENT_LIMIT));
   }
   return btoa(binaryText);
-}
-
-function decodeBase64(text) {
-  const binaryText = atob(text);
-  const bytes = new Uint8Array(binaryText.length);
-  for (let index = 0; index < bytes.length; index += 1) {
-    bytes[index] = binaryText.charCodeAt(index);
-  }
-  return bytes;
 }
 
 /** The crypto adapter in a browser, where WebCrypto has no synchronous AES-GCM or SHA-256. */

@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import { deflateSync } from 'node:zlib';
+import { crc32, deflateSync } from 'node:zlib';
 import range from 'lodash/range';
 
 // Generated files for tests. All but the HEIC are valid for real decoders.
@@ -50,20 +50,9 @@ export function createJpegBytes({ width = 400, height = 300, paddingBytes = 0, .
   );
 }
 
-function computeCrc32(bytes) {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit += 1) {
-      crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-    }
-  }
-  return ~crc >>> 0;
-}
-
 function createPngChunk(type, data) {
   const body = concatBytes(type, data);
-  return concatBytes(encodeUint32(data.length), body, encodeUint32(computeCrc32(body)));
+  return concatBytes(encodeUint32(data.length), body, encodeUint32(crc32(body)));
 }
 
 /** Returns a PNG in which every pixel is `rgba`. */

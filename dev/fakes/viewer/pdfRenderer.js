@@ -1,4 +1,5 @@
-import { AppError } from '../../../src/domain/errors';
+import { createUnsupportedFileError } from '../../../src/domain/fileType';
+import { countCalls } from '../countCalls';
 import { parsePdf } from './parsePdf';
 
 const ONE_PIXEL_JPEG_BASE64 =
@@ -11,15 +12,10 @@ function createJpeg() {
 
 /** A PDF without `%%EOF` is damaged, and one with `/Encrypt` has a password. */
 export function createFakePdfRenderer() {
-  const callCounts = { inspectPdf: 0 };
-
   async function inspectPdf(bytes) {
-    callCounts.inspectPdf += 1;
     const { isDamaged, isPasswordProtected, pageCount } = parsePdf(bytes);
     if (isDamaged) {
-      throw new AppError('unsupported-file', 'The PDF has no %%EOF marker', {
-        details: { reason: 'damaged' },
-      });
+      throw createUnsupportedFileError('damaged', 'The PDF has no %%EOF marker');
     }
     return isPasswordProtected
       ? { pageCount: null, isPasswordProtected, previewBytes: null, thumbnailBytes: null }
@@ -31,5 +27,5 @@ export function createFakePdfRenderer() {
         };
   }
 
-  return { inspectPdf, Host: () => null, callCounts };
+  return { ...countCalls({ inspectPdf }), Host: () => null };
 }

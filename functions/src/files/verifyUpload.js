@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import chunk from 'lodash/chunk';
 import { AppError } from '../../../src/domain/errors';
-import { detectMimeType } from '../../../src/domain/fileType';
+import { detectMimeType, MIME_TYPES } from '../../../src/domain/fileType';
 import { CHUNK_BATCH_SIZE, readChunks } from './chunkStore';
 import { assertUploader, discardUpload, isUploadComplete } from './storedFiles';
 
@@ -40,7 +40,8 @@ export async function verifyUpload({ firestore, userId }, { fileKey, file, isJpe
     throw createIncompleteError(fileKey);
   }
   const { mimeType, sha256 } = await inspectContent(firestore, file);
-  const isTypeValid = mimeType === file.mimeType && (!isJpegRequired || mimeType === 'image/jpeg');
+  const isTypeValid =
+    mimeType === file.mimeType && (!isJpegRequired || mimeType === MIME_TYPES.jpeg);
   if (sha256 !== file.sha256 || !isTypeValid) {
     const reason = sha256 === file.sha256 ? 'mimeType' : 'sha256';
     await discardUpload(firestore, fileKey, userId);

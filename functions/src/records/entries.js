@@ -1,4 +1,5 @@
-import { addDays } from '../../../src/domain/time';
+import { getDocumentReminderWallClock } from '../../../src/domain/reminderTimes';
+import { getDatePart } from '../../../src/domain/time';
 import { getProfileRef, getRecordRef } from '../common/references';
 import { FORMAT_VERSION } from '../common/storedFormat';
 import { toTimestamp } from '../common/timestamps';
@@ -48,8 +49,9 @@ export function isEntryLive(entry) {
   return entry !== null && entry.record.deletedAt === null;
 }
 
-function getReminderDate({ expiryDate, expiryReminderDays }) {
-  return expiryDate && expiryReminderDays ? addDays(expiryDate, -expiryReminderDays) : null;
+function getReminderDate(document) {
+  const wallClock = getDocumentReminderWallClock(document);
+  return wallClock && getDatePart(wallClock);
 }
 
 /**

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 
-/** The ground of a screen. The tab bar or a `Footer` handles the bottom inset. */
+/** The background of a screen. The tab bar or a `Footer` handles the bottom inset. */
 export default function Screen({ children, style }) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();

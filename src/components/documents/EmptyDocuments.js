@@ -12,7 +12,7 @@ const FOLDER_STYLES = {
 };
 const DEFAULT_FOLDER_STYLE = { icon: 'folder-outline', tone: 'success' };
 
-/** The list of an account without documents: an invitation and its folders. */
+/** The list of an account without documents: the empty state and its folders. */
 export default function EmptyDocuments({ folderNames, onAdd, onOpenFolder }) {
   const { t } = useTranslation();
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import SectionHeader from '../common/SectionHeader';
+import VirtualList from '../common/VirtualList';
 import ItemRow from './ItemRow';
 
 function flattenSections(sections) {
@@ -65,14 +65,13 @@ export default function AgendaList({ agenda, segment, header, placeholder }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...refreshProps}
     />

@@ -1,12 +1,12 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import Divider from '../common/Divider';
 
 const MIN_TWO_COLUMN_WIDTH = 290;
 
 /** Two equal columns with a divider, or two rows below `minWidth` of text-scaled screen width. */
 export default function ColumnPair({ left, right, minWidth = MIN_TWO_COLUMN_WIDTH }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= minWidth;
+  const hasColumns = useScaledWidth() >= minWidth;
 
   return (
     <View style={hasColumns && styles.pair}>

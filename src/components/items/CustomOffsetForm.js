@@ -12,7 +12,7 @@ export default function CustomOffsetForm({ isAllDay, onSubmit }) {
     resolver: zodResolver(customOffsetSchema),
     defaultValues: { count: '', unit: isAllDay ? 'day' : 'minute' },
   });
-  const submit = handleSubmit(({ offsetMin }) => onSubmit(offsetMin));
+  const submitForm = handleSubmit(({ offsetMin }) => onSubmit(offsetMin));
   const unitOptions = Object.keys(OFFSET_UNIT_MINUTES).map((value) => ({
     value,
     label: t(`tasks.offsets.units.${value}`),
@@ -27,7 +27,7 @@ export default function CustomOffsetForm({ isAllDay, onSubmit }) {
         placeholder={t('tasks.reminders.customPlaceholder')}
         inputMode="numeric"
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Controller
         control={control}
@@ -41,7 +41,7 @@ export default function CustomOffsetForm({ isAllDay, onSubmit }) {
           />
         )}
       />
-      <Button label={t('tasks.reminders.addCustom')} onPress={submit} />
+      <Button label={t('tasks.reminders.addCustom')} onPress={submitForm} />
     </>
   );
 }

@@ -1,13 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sortDocuments } from '../../domain/documentList';
 import { getLinkedDocumentWarning } from '../../domain/linkedDocument';
 import { searchDocuments } from '../../domain/search';
 import { useDocumentSearchIndex } from '../../hooks/documents/useDocumentSearchIndex';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
-import { useCurrentDate } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import Badge from '../common/Badge';
@@ -23,18 +21,15 @@ import SearchableList from './SearchableList';
 export default function DocumentPickerList({ draft, occurrence, onSelect }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const currentDate = useCurrentDate();
+
   const documents = useRecords('document');
   const [query, setQuery] = useState('');
   const debouncedQuery = useDebouncedValue(query);
-  const sortedDocuments = useMemo(
-    () => sortDocuments(documents, currentDate),
-    [documents, currentDate],
-  );
-  const searchIndex = useDocumentSearchIndex(sortedDocuments);
+
+  const searchIndex = useDocumentSearchIndex(documents);
   const results = useMemo(
-    () => searchDocuments(searchIndex, { query: debouncedQuery, filters: {}, currentDate }),
-    [searchIndex, debouncedQuery, currentDate],
+    () => searchDocuments(searchIndex, { query: debouncedQuery }),
+    [searchIndex, debouncedQuery],
   );
   const emptyPrefix = `tasks.document.${documents.length === 0 ? 'empty' : 'noResults'}`;
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { getCurrentOccurrence } from '../../domain/itemOccurrence';
 import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import { useRecord } from '../../hooks/useRecords';
@@ -17,10 +16,7 @@ export default function LinkedDocumentField({ draft, onChange }) {
   const occurrence = getCurrentOccurrence(draft, useCurrentTime());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
+  const openSheet = () => setIsSheetOpen(true);
 
   function selectDocument(linkedDocumentId) {
     setIsSheetOpen(false);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCurrentOccurrence } from '../../domain/itemOccurrence';
 import { LIMITS } from '../../domain/limits';
 import { addOffset, listReminders } from '../../domain/reminderOffsets';
@@ -37,10 +37,7 @@ export default function ReminderField({ draft, error, onChange }) {
       }),
     );
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
+  const openSheet = () => setIsSheetOpen(true);
 
   function selectOffset(offsetMin) {
     setIsSheetOpen(false);

@@ -1,9 +1,9 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import GroupedRow from '../common/GroupedRow';
 import SearchBar from '../common/SearchBar';
+import VirtualList from '../common/VirtualList';
 
 /** A search bar over grouped rows, for the content of a list sheet. */
 export default function SearchableList({
@@ -23,7 +23,7 @@ export default function SearchableList({
       <View style={styles.search}>
         <SearchBar value={query} onChangeText={onQueryChange} placeholder={placeholder} />
       </View>
-      <FlashList
+      <VirtualList
         data={results}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
@@ -37,9 +37,6 @@ export default function SearchableList({
         )}
         renderScrollComponent={ScrollComponent}
         ListEmptyComponent={emptyState}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import ActionSheet from '../common/ActionSheet';
@@ -18,10 +17,7 @@ export default function LockControl({ editor, lockType }) {
   const isLocked = lockType !== 'none';
   const closePrompt = (name) => setPrompt((current) => (current === name ? null : current));
 
-  function openFirstPrompt() {
-    Keyboard.dismiss();
-    setPrompt(isLocked ? 'options' : 'password');
-  }
+  const openFirstPrompt = () => setPrompt(isLocked ? 'options' : 'password');
 
   async function setLock(options) {
     await editor.setLock(options);

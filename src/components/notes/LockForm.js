@@ -26,7 +26,7 @@ export default function LockForm({ lockType, onSubmit }) {
   const usesBiometrics = Boolean(hasBiometrics) && biometricsField.value;
   const isChange = lockType !== 'none';
 
-  const submit = handleSubmit(({ password }) => {
+  const submitForm = handleSubmit(({ password }) => {
     setError(null);
     return onSubmit({ password, usesBiometrics }).catch(setError);
   });
@@ -67,7 +67,7 @@ export default function LockForm({ lockType, onSubmit }) {
         icon="lock-closed-outline"
         label={t(isChange ? 'notes.lock.change' : 'notes.lock.title')}
         isLoading={formState.isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatTags } from '../../domain/tags';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,10 +21,7 @@ export default function NoteMetadataRow({ editor, note, hasError }) {
   const tagsText = formatTags(tags);
   const closeSheet = () => setIsSheetOpen(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
+  const openSheet = () => setIsSheetOpen(true);
 
   function getStatusText() {
     if (hasError) {

@@ -37,7 +37,7 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
     }
   }, [needsPassword, setFocus]);
 
-  const submit = handleSubmit(async ({ password }) => {
+  const submitForm = handleSubmit(async ({ password }) => {
     const { status, remainingWaitMs, remainingAttemptCount } = await unlock.tryPassword(password);
     if (status !== 'wrongPassword') {
       return;
@@ -91,7 +91,7 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
         autoComplete="off"
         returnKeyType="go"
         submitBehavior="submit"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {offersBiometrics && (
         <Button
@@ -112,7 +112,7 @@ export default function UnlockForm({ note, onUnlock, onCancel }) {
           }
           disabled={isWaiting}
           isLoading={formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           style={styles.unlockButton}
         />
       </ButtonRow>

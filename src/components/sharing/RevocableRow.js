@@ -10,7 +10,7 @@ import ListRow from '../common/ListRow';
 export default function RevocableRow({ mutation, input, revokeLabel, ...rowProps }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const revoke = () => mutation.mutate(input);
+  const revokeAccess = () => mutation.mutate(input);
 
   return (
     <>
@@ -25,7 +25,7 @@ export default function RevocableRow({ mutation, input, revokeLabel, ...rowProps
             aria-label={revokeLabel}
             isLoading={mutation.isPending}
             disabled={!isOnline}
-            onPress={revoke}
+            onPress={revokeAccess}
           />
         }
       />
@@ -34,7 +34,7 @@ export default function RevocableRow({ mutation, input, revokeLabel, ...rowProps
           <ErrorNotice
             title={t('sharing.sheet.revokeFailedTitle')}
             error={mutation.error}
-            onRetry={revoke}
+            onRetry={revokeAccess}
           />
         </View>
       )}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDisplayedFile } from '../../domain/documentFile';
+import { MIME_TYPES } from '../../domain/fileType';
 import { grantFormSchema } from '../../domain/schemas/sharing';
 import { useFormat } from '../../hooks/useFormat';
 import Sheet from '../common/Sheet';
@@ -18,7 +19,7 @@ export default function ShareSheet({ document, isOpen, onClose }) {
   });
   const file = getDisplayedFile(document);
   const subtitle = file
-    ? t(file.mimeType === 'application/pdf' ? 'sharing.sheet.pdf' : 'sharing.sheet.photo', {
+    ? t(file.mimeType === MIME_TYPES.pdf ? 'sharing.sheet.pdf' : 'sharing.sheet.photo', {
         title: document.title,
         size: format.formatFileSize(file.sizeBytes),
       })

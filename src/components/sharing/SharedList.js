@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetTarget } from '../../hooks/documents/useSheetTarget';
 import { useServices } from '../../hooks/useServices';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
+import VirtualList from '../common/VirtualList';
 import DocumentActionSheet from '../documents/DocumentActionSheet';
 import OwnerHeader from './OwnerHeader';
 import SharedListNotice from './SharedListNotice';
@@ -34,15 +34,12 @@ export default function SharedList({ entries, hasDocuments, onClearSearch }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         testID="shared-list"
         data={entries}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={hasDocuments ? <SharedListNotice /> : null}
         ListEmptyComponent={

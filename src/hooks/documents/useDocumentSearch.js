@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { sortDocuments } from '../../domain/documentList';
 import { searchDocuments } from '../../domain/search';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useCurrentDate } from '../useNow';
@@ -23,11 +22,8 @@ export function useDocumentSearch(documents, folderNames) {
     }),
     [chosenFilters, folderNames],
   );
-  const sortedDocuments = useMemo(
-    () => sortDocuments(documents, currentDate),
-    [documents, currentDate],
-  );
-  const searchIndex = useDocumentSearchIndex(sortedDocuments, folderNames);
+
+  const searchIndex = useDocumentSearchIndex(documents, folderNames);
   const results = useMemo(
     () => searchDocuments(searchIndex, { query, filters, currentDate }),
     [searchIndex, query, filters, currentDate],

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppError } from '../../domain/errors';
+import { createUnsupportedFileError } from '../../domain/fileType';
 import {
   APP_MESSAGES,
   PAGE_MESSAGES,
@@ -24,9 +25,7 @@ export default function PdfInspector({ WebView, encodeBase64, bytes, onInspected
     } else if (message.type === PAGE_MESSAGES.inspected) {
       onInspected(message);
     } else if (message.type === PAGE_MESSAGES.failed) {
-      throw new AppError('unsupported-file', `The PDF did not open: ${message.name}`, {
-        details: { reason: 'damaged' },
-      });
+      throw createUnsupportedFileError('damaged', `The PDF did not open: ${message.name}`);
     }
   }
 

@@ -1,0 +1,16 @@
+import { FlashList } from '@shopify/flash-list';
+
+// By default FlashList keeps the visible rows in place, which would hide rows inserted above them.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+/** A vertical `FlashList` whose rows accept taps while the keyboard is open. */
+export default function VirtualList(listProps) {
+  return (
+    <FlashList
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...listProps}
+    />
+  );
+}
