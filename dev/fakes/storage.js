@@ -15,6 +15,7 @@ export function createFakeStorage() {
   let failingWriteCount = 0;
   let readInterceptor = null;
   let writeInterceptor = null;
+  let readBatch = null;
 
   async function readRow(key) {
     await readInterceptor?.(key);
@@ -23,6 +24,21 @@ export function createFakeStorage() {
       throw new Error('Row too big to fit into CursorWindow');
     }
     return value;
+  }
+
+  /** The library merges the calls of one tick into one native read, which fails as a whole. */
+  async function multiGet(keys) {
+    readBatch ??= {
+      keys: [],
+      values: Promise.resolve().then(async () => {
+        const batchKeys = readBatch.keys;
+        readBatch = null;
+        return new Map(await Promise.all(batchKeys.map(async (key) => [key, await readRow(key)])));
+      }),
+    };
+    readBatch.keys.push(...keys);
+    const values = await readBatch.values;
+    return keys.map((key) => [key, values.get(key)]);
   }
 
   async function writeRow(key, value) {
@@ -43,7 +59,7 @@ export function createFakeStorage() {
   return {
     ...countCalls({
       getItem: readRow,
-      multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await readRow(key)])),
+      multiGet,
       setItem: writeRow,
       async multiSet(entries) {
         for (const [key, value] of entries) {

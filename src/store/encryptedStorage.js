@@ -47,18 +47,28 @@ export function createEncryptedStorage({ storage, keychain, crypto, userId }) {
     }
   }
 
+  // AsyncStorage merges the `multiGet` calls of one tick into one that fails as a whole; it never
+  // merges `getItem`.
+  function readSingleValue(deviceKey, name) {
+    return storage.getItem(prefix + name).then(
+      (storedText) => decodeValue(deviceKey, storedText),
+      (error) => ({ error: toStorageError(error) }),
+    );
+  }
+
   /** Resolves with `{ value }` or `{ error }` for each of `names`, in order. */
   async function readValues(names) {
     const deviceKey = await getDeviceKey();
+    const readSingly = () => Promise.all(names.map((name) => readSingleValue(deviceKey, name)));
+    if (names.length === 1) {
+      return readSingly();
+    }
     try {
       const storedTexts = new Map(await storage.multiGet(names.map((name) => prefix + name)));
       return names.map((name) => decodeValue(deviceKey, storedTexts.get(prefix + name) ?? null));
-    } catch (error) {
-      if (names.length === 1) {
-        return [{ error: toStorageError(error) }];
-      }
+    } catch {
       // One unreadable row fails a whole batch on Android; single reads isolate it.
-      return (await Promise.all(names.map((name) => readValues([name])))).flat();
+      return readSingly();
     }
   }
 
