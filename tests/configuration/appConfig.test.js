@@ -41,6 +41,7 @@ describe('settings', () => {
 describe('generated native projects', () => {
   let ios;
   let android;
+  let extra;
 
   beforeAll(() => {
     const output = execFileSync(
@@ -48,7 +49,9 @@ describe('generated native projects', () => {
       [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
       { env: { ...process.env, ...PLACEHOLDERS, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
     );
-    ({ ios, android } = JSON.parse(output)._internal.modResults);
+    const config = JSON.parse(output);
+    ({ ios, android } = config._internal.modResults);
+    ({ extra } = config);
   });
 
   const getApplication = () => android.manifest.manifest.application[0];
@@ -114,6 +117,20 @@ describe('generated native projects', () => {
       key: 'AsyncStorage_db_size_in_MB',
       value: '2048',
     });
+  });
+
+  test('the router has no /_sitemap route', () => {
+    expect(extra.router.sitemap).toBe(false);
+  });
+
+  test('a right-to-left system language does not mirror the English screens', () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(android.strings.resources.string).toContainEqual(
+      expect.objectContaining({
+        $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+        _: 'false',
+      }),
+    );
   });
 
   test('both platforms receive the Google redirect', () => {
