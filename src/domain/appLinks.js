@@ -16,3 +16,8 @@ export function getResumablePath(url) {
   const path = getLinkPath(url);
   return isOAuthRedirect(url) || NON_RESUMABLE_PATTERN.test(path) ? null : path;
 }
+
+/** Returns the in-app path of the full-screen viewer of an own or shared document. */
+export function getViewerPath(documentId) {
+  return `/document/viewer?id=${documentId}`;
+}

@@ -31,10 +31,20 @@ export function getDocumentRecordType(document) {
   return isSharedDocument(document) ? 'sharedDocument' : 'document';
 }
 
+export function parseFileKey(fileKey) {
+  const [ownerId, documentId, fileId] = fileKey.split('/');
+  return { ownerId, documentId, fileId };
+}
+
+/** Returns the record id that a document has on its recipients' devices. */
+export function getSharedDocumentId(ownerId, documentId) {
+  return `${ownerId}_${documentId}`;
+}
+
 /** Returns the type and id of the record that `fileKey` belongs to on a device of `userId`. */
 export function getRecordReference(fileKey, userId) {
-  const [ownerId, documentId] = fileKey.split('/');
+  const { ownerId, documentId } = parseFileKey(fileKey);
   return ownerId === userId
     ? { type: 'document', id: documentId }
-    : { type: 'sharedDocument', id: `${ownerId}_${documentId}` };
+    : { type: 'sharedDocument', id: getSharedDocumentId(ownerId, documentId) };
 }

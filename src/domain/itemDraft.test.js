@@ -120,7 +120,7 @@ describe('getDraftChanges', () => {
     expect(getChanges(DAILY_TASK, { title: 'Vitamins' })).toEqual({ title: 'Vitamins' });
   });
 
-  test('one schedule change brings the whole schedule', () => {
+  test('one schedule change includes the whole schedule', () => {
     expect(getChanges(FLIGHT, { repeat: 'weekly' })).toMatchObject({
       start: FLIGHT.start,
       end: FLIGHT.end,
@@ -133,7 +133,7 @@ describe('getDraftChanges', () => {
     );
   });
 
-  test('a series moved to today starts afresh', () => {
+  test('a series moved to today has no completed occurrence', () => {
     expect(
       getChanges(DAILY_TASK, { start: '2027-05-19T23:00' }).lastCompletedOccurrence,
     ).toBeNull();

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from './time';
+import { DAY_MS, HOUR_MS, toTimestamp } from './time';
 
 // The log holds this device's Reminder records. A record's `id` is also its notification's id, and
 // its `state` is one of:
@@ -21,7 +21,7 @@ const FIRED_ITEM_RETENTION_MS = 3 * DAY_MS;
 /** Returns the log record of a planned reminder or a notification. */
 export function createLogRecord(reminder, state) {
   const { id, kind, sourceType, sourceId, occurrence, offsetMin = null } = reminder;
-  const fireAt = new Date(reminder.fireAt).toISOString();
+  const fireAt = toTimestamp(reminder.fireAt);
   return { id, kind, sourceType, sourceId, occurrence, offsetMin, fireAt, state };
 }
 

@@ -46,7 +46,7 @@ export function getTimePart(wallClock) {
 
 // Records share few distinct dates, and parsing and formatting dominate the cost of planning.
 const parseDate = memoize((date) => Date.parse(`${date}T00:00:00Z`));
-const formatDate = memoize((dayIndex) => getDatePart(new Date(dayIndex * DAY_MS).toISOString()));
+const formatDate = memoize((dayIndex) => getDatePart(toTimestamp(dayIndex * DAY_MS)));
 
 /** Returns the epoch milliseconds at which UTC shows `wallClock`. A date means its midnight. */
 export function parseAsUtc(wallClock) {
@@ -54,9 +54,14 @@ export function parseAsUtc(wallClock) {
   return parseDate(getDatePart(wallClock)) + timeMs;
 }
 
+/** Returns the stored form of an instant. These strings sort in time order. */
+export function toTimestamp(epochMs) {
+  return new Date(epochMs).toISOString();
+}
+
 /** Returns the UTC wall clock at `epochMs`. */
 export function formatAsUtc(epochMs) {
-  return new Date(epochMs).toISOString().slice(0, 16);
+  return toTimestamp(epochMs).slice(0, 16);
 }
 
 /** Adds `count` calendar days to a date or wall clock and keeps its format. */

@@ -142,7 +142,7 @@ describe('while on', () => {
     expect(isEnabled()).toBe(true);
   });
 
-  it('lets the user in once the screen lock has been removed', async () => {
+  it('unlocks once the screen lock has been removed', async () => {
     device.biometrics.setSecurityLevel('none');
     await restartApp();
 

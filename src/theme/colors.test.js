@@ -41,7 +41,7 @@ describe.each([
 ])('%s theme', (_name, isDark) => {
   const { colors, gradients } = getTheme({ isDark });
 
-  it('gives every text colour a contrast of 4.5 on its grounds', () => {
+  it('gives every text colour a contrast of 4.5 on its backgrounds', () => {
     const failingPairs = TEXT_PAIRS.filter(
       ([text, ground]) => getContrast(colors[text], colors[ground]) < MIN_TEXT_CONTRAST,
     );

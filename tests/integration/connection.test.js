@@ -1,11 +1,5 @@
 import { buildItemFields } from '../support/recordFields';
-import { createTestDevice } from '../support/createTestDevice';
-
-async function createSignedInDevice(options) {
-  const device = await createTestDevice(options);
-  await device.signIn();
-  return device;
-}
+import { createSignedInDevice, createTestDevice } from '../support/createTestDevice';
 
 test('the Firebase session survives a restart', async () => {
   const device = await createSignedInDevice();

@@ -5,7 +5,7 @@ import {
 import { createJpegBytes, createPdfBytes } from '../../dev/fakes/files/specimens';
 import { getUploadStatus } from '../../src/domain/documentFile';
 import { FILE_CHUNK_BYTES, LIMITS } from '../../src/domain/limits';
-import { createTestDevice } from '../support/createTestDevice';
+import { createSignedInDevice } from '../support/createTestDevice';
 import { computeSha256, readFileSha256 } from '../support/files/readFile';
 import { waitUntil } from '../support/waitUntil';
 
@@ -23,12 +23,6 @@ function waitForStatus(device, id, status) {
   );
 }
 
-async function createSignedInDevice(account) {
-  const device = await createTestDevice({ account });
-  await device.signIn();
-  return device;
-}
-
 async function uploadDocument(device, bytes, fields) {
   const { id } = await addDocumentWithFile(device.getServices(), fields, { bytes });
   return waitForStatus(device, id, 'ready');
@@ -38,7 +32,7 @@ test('a 20 MB file reaches a second device byte for byte', async () => {
   const bytes = createPdfBytes({ sizeBytes: LIMITS.fileBytes });
   const device = await createSignedInDevice();
   const { id } = await uploadDocument(device, bytes);
-  const secondDevice = await createSignedInDevice(device.account);
+  const secondDevice = await createSignedInDevice({ account: device.account });
   const sha256 = await readFileSha256(secondDevice.getServices(), getDocument(secondDevice, id));
   expect(sha256).toBe(computeSha256(bytes));
 });
@@ -46,7 +40,7 @@ test('a 20 MB file reaches a second device byte for byte', async () => {
 test('added and pinned files open offline after the OS purges its cache (D4)', async () => {
   const otherDevice = await createSignedInDevice();
   const passport = await uploadDocument(otherDevice, createJpegBytes());
-  const device = await createSignedInDevice(otherDevice.account);
+  const device = await createSignedInDevice({ account: otherDevice.account });
   const visa = await uploadDocument(device, createPdfBytes(), { title: 'Visa' });
   const { records, files, fileSystem } = device.getServices();
   await records.saveRecord('document', passport.id, { pinnedAt: new Date().toISOString() });
@@ -80,7 +74,7 @@ test.each(['saveDocument', 'uploadChunk', 'replaceFile'])(
     await device.restart();
     await waitForStatus(device, id, 'ready');
 
-    const secondDevice = await createSignedInDevice(device.account);
+    const secondDevice = await createSignedInDevice({ account: device.account });
     expect(secondDevice.getServices().recordStore.listRecords('document')).toEqual([
       expect.objectContaining({ ...fields, id, status: 'ready', sha256: computeSha256(bytes) }),
     ]);
@@ -111,7 +105,7 @@ test('an unfinished replacement leaves other phones with the old file (X3)', asy
   await services.records.saveRecord('document', original.id, {}, { local: { upload } });
   await waitUntil(() => countRequests(device, 'replaceFile') === 2);
 
-  const secondDevice = await createSignedInDevice(device.account);
+  const secondDevice = await createSignedInDevice({ account: device.account });
   const document = getDocument(secondDevice, original.id);
   expect(getUploadStatus(document)).toBe('ready');
   expect(await readFileSha256(secondDevice.getServices(), document)).toBe(original.sha256);

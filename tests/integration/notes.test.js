@@ -99,7 +99,7 @@ test('an open editor continues in the conflict copy without losing a keystroke',
   expect(listBodies(phoneA)).toEqual(['Lisbon gate 14', 'Lisbon seat 22C']);
 });
 
-test('taking turns in two open editors makes no conflict copy', async () => {
+test('alternating edits in two open editors make no conflict copy', async () => {
   const [phoneA, phoneB] = await createPhonePair(savePlainNote);
   const [editorA, editorB] = [phoneA, phoneB].map((phone) => openEditor(phone, NOTE_ID));
   await appendText(editorA, 'one');

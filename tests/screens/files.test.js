@@ -116,7 +116,7 @@ describe('the state of a file', () => {
     expect(await screen.findByTestId('document-preview', { hidden: true })).toBeOnTheScreen();
   });
 
-  test('the detail screen explains a full disk, and Retry downloads once there is room', async () => {
+  test('the detail screen explains a full disk, and Retry downloads once space is free', async () => {
     const { app, document } = await launchWithRemoteDocument({
       prepare: (device) => device.dependencies.fileSystem.setCapacityBytes(0),
     });

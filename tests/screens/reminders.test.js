@@ -52,7 +52,7 @@ describe('Reminder status', () => {
 });
 
 describe('Tasks banner', () => {
-  it('opens system settings, and goes away with everything scheduled once allowed', async () => {
+  it('opens system settings, and is hidden with everything scheduled once allowed', async () => {
     const app = await launchWithTask({ url: '/tasks', permission: 'denied' });
     const { notifications, systemSettings } = app.dependencies;
 

@@ -327,7 +327,7 @@ describe('removeExpiredData', () => {
     await expectDownload(editor, original);
   });
 
-  test('spares an upload that received a chunk recently', async () => {
+  test('keeps an upload that received a chunk recently', async () => {
     const file = buildFile(address, THREE_CHUNKS);
     for (const index of [0, 1]) {
       await owner.call('uploadChunk', buildChunkInput(file, index));
@@ -338,7 +338,7 @@ describe('removeExpiredData', () => {
     expect(await listDocuments(server.firestore, 'chunks')).toHaveLength(2);
   });
 
-  test('spares a file that is attached after it was selected for removal', async () => {
+  test('keeps a file that is attached after it was selected for removal', async () => {
     const file = await owner.upload(buildFile(address));
     server.nowMs += UPLOAD_RETENTION_MS;
     runBeforeNextTransaction(() => owner.call('replaceFile', buildReplaceInput(file)));

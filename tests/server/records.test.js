@@ -118,7 +118,7 @@ describe('mutations', () => {
     expect(await owner.readRecord('a')).toMatchObject({ title: 'From A', description: 'From B' });
   });
 
-  test('a deletion that overtakes the creation wins', async () => {
+  test('a deletion that arrives before the creation wins', async () => {
     await owner.remove('item', 'b', { mutationId: 2 });
     const { record } = await owner.save('item', 'b', buildItemFields(), { mutationId: 1 });
 

@@ -109,3 +109,10 @@ export async function createTestDevice({ account = createAccountIdentity(), ...o
   await start();
   return device;
 }
+
+/** Like `createTestDevice`, and resolves once the device has signed in and synced. */
+export async function createSignedInDevice(options) {
+  const device = await createTestDevice(options);
+  await device.signIn();
+  return device;
+}

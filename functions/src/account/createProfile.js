@@ -1,8 +1,8 @@
 import pick from 'lodash/pick';
 import { SYSTEM_FOLDERS } from '../../../src/domain/schemas/folder';
+import { toTimestamp } from '../../../src/domain/time';
 import { getDeletionMarkerRef, getProfileRef, getRecordRef } from '../common/references';
 import { FORMAT_VERSION, readAll } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { createEntry, createRecord } from '../records/entries';
 import { findAuthUser } from './authUsers';
 import { createAccountDeletedError } from './profiles';

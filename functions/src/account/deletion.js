@@ -1,6 +1,6 @@
+import { toTimestamp } from '../../../src/domain/time';
 import { getDeletionMarkerRef, getProfileRef } from '../common/references';
 import { FORMAT_VERSION } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { findAuthUser } from './authUsers';
 
 export async function hasDeletionMarker(firestore, userId) {

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../../src/domain/time';
+import { HOUR_MS, toTimestamp } from '../../../src/domain/time';
 import { deleteResults, runForEachResult } from '../common/paging';
 import {
   getDocumentRef,
@@ -8,7 +8,6 @@ import {
   getRecordsRef,
 } from '../common/references';
 import { parseSnapshot, readAll } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { deleteAllChunks } from '../files/chunkStore';
 import { discardUpload } from '../files/storedFiles';
 import { isEntryLive, writeEntry } from '../records/entries';

@@ -1,8 +1,8 @@
+import { toTimestamp } from '../../../src/domain/time';
 import { isProfileActive } from '../account/profiles';
 import { deleteResults, runForEach, runForEachResult } from '../common/paging';
 import { getProfileRef, queryByDocument } from '../common/references';
 import { parseSnapshot, readAll } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { getRestorableFile, writeFileChanges } from '../files/attachments';
 import { removeStoredFile } from '../files/storedFiles';
 import { OUTBOX_RETENTION_MS } from '../push/sendExpiryBackups';

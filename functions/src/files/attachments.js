@@ -1,9 +1,9 @@
 import difference from 'lodash/difference';
 import pick from 'lodash/pick';
+import { parseFileKey } from '../../../src/domain/documentFile';
 import { AppError } from '../../../src/domain/errors';
-import { DAY_MS } from '../../../src/domain/time';
-import { getFileRef, parseFileKey } from '../common/references';
-import { toTimestamp } from '../common/timestamps';
+import { DAY_MS, toTimestamp } from '../../../src/domain/time';
+import { getFileRef } from '../common/references';
 import { writeEntry } from '../records/entries';
 import { requireAccess } from '../sharing/access';
 import { toSharedDocument } from '../sharing/sharedDocuments';

@@ -1,8 +1,8 @@
+import { parseFileKey } from '../../../src/domain/documentFile';
 import { AppError } from '../../../src/domain/errors';
-import { MINUTE_MS } from '../../../src/domain/time';
-import { getFileRef, getFileTicketRef, parseFileKey } from '../common/references';
+import { MINUTE_MS, toTimestamp } from '../../../src/domain/time';
+import { getFileRef, getFileTicketRef } from '../common/references';
 import { FORMAT_VERSION, readOne } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { createToken, isToken } from '../common/tokens';
 import { requireAccess } from '../sharing/access';
 import { sendFile } from './sendFile';

@@ -1,10 +1,11 @@
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
+import { parseFileKey } from '../../../src/domain/documentFile';
 import { AppError } from '../../../src/domain/errors';
 import { FILE_CHUNK_BYTES } from '../../../src/domain/limits';
-import { getFileRef, getProfileRef, parseFileKey } from '../common/references';
+import { toTimestamp } from '../../../src/domain/time';
+import { getFileRef, getProfileRef } from '../common/references';
 import { readAll, readOne } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { createToken } from '../common/tokens';
 import { CHUNK_BATCH_SIZE, deleteChunks } from './chunkStore';
 

@@ -1,10 +1,9 @@
 import { getDocumentReminderMs } from '../../../src/domain/reminderTimes';
-import { DAY_MS, getDatePart } from '../../../src/domain/time';
+import { DAY_MS, getDatePart, toTimestamp } from '../../../src/domain/time';
 import { isProfileActive } from '../account/profiles';
 import { readPages, runForEach } from '../common/paging';
 import { getProfileRef } from '../common/references';
 import { FORMAT_VERSION, parseSnapshot, readAll } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 
 const SEND_WINDOW_MS = DAY_MS;
 

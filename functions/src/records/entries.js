@@ -1,8 +1,7 @@
 import { getDocumentReminderWallClock } from '../../../src/domain/reminderTimes';
-import { getDatePart } from '../../../src/domain/time';
+import { getDatePart, toTimestamp } from '../../../src/domain/time';
 import { getProfileRef, getRecordRef } from '../common/references';
 import { FORMAT_VERSION } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 
 // An entry is the Firestore document of one record: `record`, which its owner's devices receive,
 // beside the fields that only the server uses.

@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import { getSharedDocumentId } from '../../../src/domain/documentFile';
 import { getDocumentRef, getProfileRef } from '../common/references';
 import { parseSnapshot, readAll } from '../common/storedFormat';
 import { FILE_FIELDS } from '../files/storedFiles';
@@ -22,7 +23,7 @@ const RECIPIENT_FIELDS = [
 /** Returns what a recipient may see of the document in `entry`. */
 export function toSharedDocument(entry, ownerProfile, permission) {
   return {
-    id: `${entry.ownerId}_${entry.record.id}`,
+    id: getSharedDocumentId(entry.ownerId, entry.record.id),
     documentId: entry.record.id,
     ownerId: entry.ownerId,
     ownerName: ownerProfile.displayName,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getViewerPath } from '../../domain/appLinks';
 import { getLinkedDocumentWarning } from '../../domain/linkedDocument';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useNowMs } from '../../hooks/useNow';
@@ -12,7 +13,6 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import ItemHero from './ItemHero';
 import { getDocumentWarningBadge, getHeroIcon } from './itemStyles';
-import { openDocumentViewer } from './openDocumentViewer';
 
 export default function NextUpCard({ item, occurrence }) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export default function NextUpCard({ item, occurrence }) {
         label={
           document ? t('tasks.openDocument', { title: document.title }) : t('tasks.nextUp.details')
         }
-        onPress={document ? () => openDocumentViewer(document) : openItem}
+        onPress={document ? () => router.navigate(getViewerPath(document.id)) : openItem}
         style={styles.button}
       />
       {warning && (

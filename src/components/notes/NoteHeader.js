@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { toTimestamp } from '../../domain/time';
 import { useServices } from '../../hooks/useServices';
 import IconButton from '../common/IconButton';
 import StackHeader from '../common/StackHeader';
@@ -12,7 +13,7 @@ export default function NoteHeader({ editor, note, isConcealed, onDelete }) {
 
   function togglePin() {
     haptics.playSelection();
-    editor.setMetadata({ pinnedAt: isPinned ? null : new Date(clock.getNowMs()).toISOString() });
+    editor.setMetadata({ pinnedAt: isPinned ? null : toTimestamp(clock.getNowMs()) });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toTimestamp } from '../../domain/time';
 import { useDeleteWithUndo } from '../useDeleteWithUndo';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
@@ -19,7 +20,7 @@ export function useNoteActions() {
       deleteNote: ({ id }) => deleteWithUndo('note', id, t('notes.deleted')),
       togglePin(note) {
         haptics.playSelection();
-        const pinnedAt = note.pinnedAt ? null : new Date(clock.getNowMs()).toISOString();
+        const pinnedAt = note.pinnedAt ? null : toTimestamp(clock.getNowMs());
         records.saveRecord('note', note.id, { pinnedAt }).catch(showErrorToast);
       },
     }),

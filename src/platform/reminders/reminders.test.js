@@ -244,7 +244,7 @@ describe('background tasks', () => {
     expect(await tasks['background-sync']()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
   });
 
-  it('passes on the unmapped action that Android hands to a task', async () => {
+  it('passes on the unmapped action that Android gives a task', async () => {
     const handleResponse = jest.fn();
     const content = { title: 'Pack', body: 'Due now', dataString: JSON.stringify(DATA) };
     const notification = { request: { identifier: 'item-1', content } };

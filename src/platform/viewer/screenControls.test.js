@@ -42,7 +42,7 @@ test('iOS returns to the original brightness after overlapping calls', async () 
   expect(deactivateKeepAwake).toHaveBeenLastCalledWith('documentViewer');
 });
 
-test('Android hands the brightness back to the system', async () => {
+test('Android restores the system brightness', async () => {
   const { boostScreen, restoreScreen } = createScreenControls({ platformName: 'android' });
   await boostScreen();
   await restoreScreen();

@@ -124,7 +124,7 @@ describe('eviction', () => {
     expect(listCached([first, second, third])).toEqual([true, false, true]);
   });
 
-  test('spares pinned, linked and not yet uploaded files', async () => {
+  test('keeps pinned, linked and not yet uploaded files', async () => {
     const pinned = await receiveViewedDocument({ pinnedAt: PINNED_AT });
     const linked = await receiveViewedDocument();
     const viewed = await receiveViewedDocument();
@@ -178,7 +178,7 @@ describe('eviction', () => {
 });
 
 describe('removal', () => {
-  test('takes the files of a revoked document (S2)', async () => {
+  test('removes the files of a revoked document (S2)', async () => {
     const document = await receiveViewedDocument({ ownerId: 'sam' });
     await account.files.readPreviewUri(document);
     await account.records.removeSharedDocument(document.id);
@@ -186,7 +186,7 @@ describe('removal', () => {
     expect(listFileKeys(document).filter(account.isCached)).toEqual([]);
   });
 
-  test('takes the unsaved replacement of a revoked document', async () => {
+  test('removes the unsaved replacement of a revoked document', async () => {
     const document = await account.receiveDocument({ ownerId: 'sam' });
     const { fileKey } = await buildUploadFromFile(account, { bytes }, document);
     await account.records.removeSharedDocument(document.id);
@@ -194,7 +194,7 @@ describe('removal', () => {
     expect(account.isCached(fileKey)).toBe(false);
   });
 
-  test('takes the file of a document deleted on another phone', async () => {
+  test('removes the file of a document deleted on another phone', async () => {
     const { id, fileKey } = await receiveViewedDocument({ pinnedAt: PINNED_AT });
     const tombstone = { id, revision: 9, deletedAt: PINNED_AT, mutationIds: {} };
     await account.records.applyServerRecords('document', [tombstone]);

@@ -60,7 +60,7 @@ describe('opening a file', () => {
     expect(await readFileSha256(account, document)).toBe(document.sha256);
   });
 
-  test('is not disturbed by an eviction during the download', async () => {
+  test('is unaffected by an eviction during the download', async () => {
     const document = await account.receiveDocument({ bytes: LARGE_PDF });
     const onFault = account.files.clearCache;
     account.mediaStore.injectFault('fetchRange', {
@@ -102,7 +102,7 @@ describe('opening a file', () => {
     expect(account.fileSystem.files.get(account.getPath(document.fileKey))).toEqual(expectedBytes);
   });
 
-  test('on a full disk evicts optional files to make room', async () => {
+  test('on a full disk evicts optional files to free space', async () => {
     const viewed = await account.receiveDocument({ bytes: LARGE_PDF });
     const document = await account.receiveDocument({ bytes: LARGE_PDF });
     await account.files.openFile(viewed);
@@ -193,7 +193,7 @@ test('thumbnails of rows that scrolled away while queued are not downloaded', as
 });
 
 describe('sharing a file', () => {
-  test('hands over its plaintext under its title and then removes it on iOS', async () => {
+  test('shares its plaintext under its title and then removes it on iOS', async () => {
     const bytes = createPdfBytes();
     const document = await account.receiveDocument({ bytes, title: '護照 Zoë/1' });
     const sharedFiles = [];

@@ -1,3 +1,4 @@
+import { parseFileKey } from '../../domain/documentFile';
 import { AppError } from '../../domain/errors';
 import { MIME_TYPES } from '../../domain/fileType';
 import { isUnusableEntryError } from './fileCache';
@@ -61,7 +62,7 @@ export function createUploadTransfer({ api, mediaStore, crypto, fileCache }) {
   /** Returns the updated own or shared record. `assertCurrent` throws to cancel the upload. */
   async function sendUpload(upload, { expectedFileKey, onProgress, assertCurrent }) {
     const { fileKey, pageCount } = upload;
-    const [ownerId, documentId] = fileKey.split('/');
+    const { ownerId, documentId } = parseFileKey(fileKey);
     const thumbnailKey = await sendImage(upload.thumbnailKey);
     const previewKey = await sendImage(upload.previewKey);
     await sendContent(upload, { onProgress, assertCurrent });

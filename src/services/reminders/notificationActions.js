@@ -1,3 +1,4 @@
+import { getViewerPath } from '../../domain/appLinks';
 import { getCompletionChanges } from '../../domain/recurrence';
 import { createLogRecord, upsertRecords } from '../../domain/reminderLog';
 import {
@@ -10,7 +11,7 @@ import { MINUTE_MS } from '../../domain/time';
 
 function getHref({ action, notification: { sourceType, sourceId, linkedDocumentId } }) {
   if (action === 'openDocument' && linkedDocumentId) {
-    return `/document/viewer?id=${linkedDocumentId}`;
+    return getViewerPath(linkedDocumentId);
   }
   return sourceId ? `/${sourceType}/${sourceId}` : '/settings/reminders';
 }

@@ -1,4 +1,5 @@
 import { RECORD_TYPES } from '../../domain/recordTypes';
+import { toTimestamp } from '../../domain/time';
 
 const CHECKPOINT_VALUE = 'syncCheckpoint';
 const INITIAL_CHECKPOINT = { cursor: 0, completedAt: null };
@@ -26,7 +27,7 @@ export function createChangePuller({ api, recordStore, records, clock }) {
     if (cursor === checkpoint.cursor && checkpoint.completedAt !== null) {
       return;
     }
-    const completedAt = hasMore ? checkpoint.completedAt : new Date(clock.getNowMs()).toISOString();
+    const completedAt = hasMore ? checkpoint.completedAt : toTimestamp(clock.getNowMs());
     // Changes to unreadable entries are skipped, so the stored cursor must not move past them.
     if (!hasUnreadableEntries()) {
       await recordStore.writeValue(CHECKPOINT_VALUE, { cursor, completedAt });

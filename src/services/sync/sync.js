@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/errors';
+import { toTimestamp } from '../../domain/time';
 import { createBackoff } from '../createBackoff';
 import { reportPermanentError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
@@ -64,7 +65,7 @@ export function createSync(context) {
       try {
         await exchangeChanges();
         backoff.reset();
-        const lastSyncedAt = new Date(clock.getNowMs()).toISOString();
+        const lastSyncedAt = toTimestamp(clock.getNowMs());
         store.setState({ status: 'idle', error: null, lastSyncedAt });
         isRunRequested ||= pusher.hasSendableEntries();
       } catch (error) {
