@@ -42,6 +42,7 @@ describe('device data of format version 1', () => {
       mutationId: 2,
       baseRevision: 2,
       changes: { docNumber: 'XS2047719' },
+      fieldMutationIds: { docNumber: 2 },
     });
   });
 
