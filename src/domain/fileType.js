@@ -18,6 +18,8 @@ const JPEG_SIGNATURE = '\xff\xd8\xff';
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const PDF_SIGNATURE = '%PDF-';
 const MAX_PDF_SIGNATURE_OFFSET = 1024;
+// ZIP, GIF, RIFF and markup, which can contain or quote a PDF near their start.
+const FOREIGN_SIGNATURE_PATTERN = /^(PK\x03\x04|GIF8|RIFF|(\xef\xbb\xbf)?\s*<)/;
 const HEVC_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx'];
 
 /** The number of leading bytes that `detectMimeType` inspects. */
@@ -46,7 +48,8 @@ export function detectMimeType(bytes) {
     return MIME_TYPES.heic;
   }
   // PDF readers accept a header that follows other bytes, such as a byte order mark.
-  return header.includes(PDF_SIGNATURE) ? MIME_TYPES.pdf : null;
+  const isPdf = header.includes(PDF_SIGNATURE) && !FOREIGN_SIGNATURE_PATTERN.test(header);
+  return isPdf ? MIME_TYPES.pdf : null;
 }
 
 /** Returns the file name extension of a supported `mimeType`, without the dot. */

@@ -33,6 +33,8 @@ test.each([
   ['WebP', 'RIFF\0\0\0\0WEBPVP8 '],
   ['AVIF', '\0\0\0\x18ftypavif\0\0\0\0avifmif1'],
   ['MP4 with a HEIC brand outside its ftyp box', '\0\0\0\x14ftypisom\0\0\0\0mp42heic'],
+  ['a ZIP archive that stores a PDF', 'PK\x03\x04\n\0\0\0visa.pdf%PDF-1.7'],
+  ['HTML that quotes a PDF header', '<!doctype html><p>%PDF-1.7'],
   ['a truncated PNG signature', '\x89PNG'],
 ])('returns null for %s', (_name, text) => {
   expect(detectMimeType(toBytes(text))).toBeNull();

@@ -1,3 +1,5 @@
+import { AppError } from './errors';
+
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
 
@@ -31,3 +33,12 @@ export const FILE_CACHE_BUDGET_BYTES = 500 * MEBIBYTE;
 export const CALL_TIMEOUT_MS = 15_000;
 export const UNDO_TIMEOUT_MS = 6000;
 export const SEARCH_DEBOUNCE_MS = 300;
+
+/** Throws `limit-exceeded` if `value` is greater than `LIMITS[limit]`. */
+export function assertWithinLimit(limit, value) {
+  if (value > LIMITS[limit]) {
+    throw new AppError('limit-exceeded', `${limit} would be ${value}, above ${LIMITS[limit]}`, {
+      details: { limit },
+    });
+  }
+}

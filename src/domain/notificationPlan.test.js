@@ -238,3 +238,10 @@ describe('schedule limit', () => {
     expect(conversionCount).toBeLessThan(200);
   });
 });
+
+it('plans nothing for a record with deletedAt', () => {
+  const deletedAt = '2027-02-01T00:00:00.000Z';
+  const items = [buildItem({ start: '2027-03-02T08:00', deletedAt })];
+  const documents = [buildDocument({ expiryDate: '2028-01-01', deletedAt })];
+  expect(createPlan({ items, documents })).toEqual([]);
+});

@@ -46,6 +46,7 @@ function createFilterPredicate({ getFolderId }, filters, currentDate) {
   const isSelectedTag = (tag) => lowercaseTags.has(tag.toLowerCase());
 
   return (document) =>
+    !document.deletedAt &&
     (!types?.length || types.includes(document.type)) &&
     (!folderIds?.length || folderIds.includes(getFolderId(document))) &&
     (!tags?.length || Boolean(document.tags?.some(isSelectedTag))) &&

@@ -148,3 +148,8 @@ describe('index reuse', () => {
     expect(readNotes).toHaveBeenCalledTimes(1);
   });
 });
+
+test.each(['', 'visa'])('the query %j finds no document with deletedAt', (query) => {
+  const documents = [{ title: 'Visa', deletedAt: '2027-02-01T00:00:00.000Z' }];
+  expect(findTitles(documents, { query })).toEqual([]);
+});

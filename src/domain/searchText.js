@@ -6,7 +6,7 @@ const OPTIONAL_MARK_PATTERN = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u06
 // Soft hyphen, zero-width characters and direction marks, which arrive with pasted text.
 const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const APOSTROPHE_PATTERN = /[\u2018\u2019\u02bc]/g;
-const SEPARATOR_PATTERN = /[\s\-_./\\:,\u00b7\u2010-\u2015\u2212]/g;
+export const SEPARATOR_PATTERN = /[\s\-_./\\:,\u00b7\u2010-\u2015\u2212]/g;
 
 /** Returns `text` without differences of case, accents or character width. */
 export function normalizeSearchText(text) {

@@ -56,7 +56,7 @@ function listItemCandidates(items, nowMs) {
   );
   const candidates = [];
   for (const item of items) {
-    if (item.state === 'done' || !item.start) {
+    if (item.deletedAt || item.state === 'done' || !item.start) {
       continue;
     }
     item.reminderOffsetsMin?.forEach((offsetMin, index, offsetsMin) => {
@@ -95,7 +95,7 @@ export function listUpcomingItemReminders(items, options) {
 export function listUpcomingDocumentReminders(documents, options) {
   const candidates = [];
   for (const document of documents) {
-    const wallClock = getDocumentReminderWallClock(document);
+    const wallClock = document.deletedAt ? null : getDocumentReminderWallClock(document);
     const utcMs = wallClock === null ? -Infinity : parseAsUtc(wallClock);
     if (utcMs + MAX_UTC_OFFSET_MS > options.nowMs) {
       candidates.push({ document, lowerBoundMs: utcMs - MAX_UTC_OFFSET_MS });

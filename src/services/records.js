@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
-import sumBy from 'lodash/sumBy';
 import { createStore } from 'zustand/vanilla';
+import { countRecords } from '../domain/accountLimits';
 import {
   applyEdit,
   createEntry,
@@ -11,7 +11,7 @@ import {
   unmarkDeleted,
 } from '../domain/entry';
 import { AppError } from '../domain/errors';
-import { LIMITS, UNDO_TIMEOUT_MS } from '../domain/limits';
+import { UNDO_TIMEOUT_MS, assertWithinLimit } from '../domain/limits';
 import { RECORD_TYPES } from '../domain/recordTypes';
 
 // Covers a tap on Undo while the toast is fading out.
@@ -32,13 +32,7 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
     if (!writableFields.every((field) => field in changes)) {
       throw new AppError('not-found', `No ${type} with id ${id} to apply a partial change to`);
     }
-    const { records } = recordStore.state.getState();
-    const recordCount = sumBy(Object.keys(RECORD_TYPES), (name) => records[name].size);
-    if (recordCount >= LIMITS.accountRecordCount) {
-      throw new AppError('limit-exceeded', `Record count ${recordCount} is at the limit`, {
-        details: { limit: 'accountRecordCount' },
-      });
-    }
+    assertWithinLimit('accountRecordCount', countRecords(recordStore.state.getState().records) + 1);
     return createEntry({ id, ownerId: user.id, revision: 0, createdAt });
   }
 

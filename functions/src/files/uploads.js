@@ -1,8 +1,7 @@
 import range from 'lodash/range';
 import { AppError } from '../../../src/domain/errors';
-import { FILE_CHUNK_BYTES } from '../../../src/domain/limits';
+import { FILE_CHUNK_BYTES, assertWithinLimit } from '../../../src/domain/limits';
 import { DAY_MS } from '../../../src/domain/time';
-import { assertWithinLimit } from '../common/limits';
 import { getFileRef, getProfileRef, parseFileKey } from '../common/references';
 import { FORMAT_VERSION, readOne } from '../common/storedFormat';
 import { toTimestamp } from '../common/timestamps';

@@ -1,9 +1,9 @@
 import { AppError } from '../../../src/domain/errors';
+import { assertWithinLimit } from '../../../src/domain/limits';
 import { hasNoteConflict } from '../../../src/domain/noteConflict';
 import { applyChanges, hasAtomicChange, RECORD_TYPES } from '../../../src/domain/recordTypes';
 import { SYSTEM_FOLDERS } from '../../../src/domain/schemas/folder';
 import { assertOwnProfileActive } from '../account/profiles';
-import { assertWithinLimit } from '../common/limits';
 import { getProfileRef, getRecordRef } from '../common/references';
 import { readAll, replaceLoneSurrogates } from '../common/storedFormat';
 import { toTimestamp } from '../common/timestamps';

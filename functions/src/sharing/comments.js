@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { AppError } from '../../../src/domain/errors';
-import { assertWithinLimit } from '../common/limits';
+import { assertWithinLimit } from '../../../src/domain/limits';
 import { getCommentRef, getDocumentRef, queryByDocument } from '../common/references';
 import {
   FORMAT_VERSION,

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick';
 import { AppError } from '../../../src/domain/errors';
+import { assertWithinLimit } from '../../../src/domain/limits';
 import { findAuthUser } from '../account/authUsers';
 import { isProfileActive } from '../account/profiles';
-import { assertWithinLimit } from '../common/limits';
 import { getGrantRef, getProfileRef, queryByDocument } from '../common/references';
 import { FORMAT_VERSION, readAll, readOne } from '../common/storedFormat';
 import { toTimestamp } from '../common/timestamps';

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
+import { assertWithinLimit } from '../../../src/domain/limits';
 import { DAY_MS } from '../../../src/domain/time';
-import { assertWithinLimit } from '../common/limits';
 import {
   getDocumentRef,
   getProfileRef,

@@ -1,18 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import { listPinnedDocuments } from '../../domain/documentList';
+import { maskDocumentNumber } from '../../domain/documentNumber';
 
 // Both launchers show four shortcuts at most.
 const MAX_SHORTCUT_COUNT = 4;
 
-/** The launcher is visible outside the app, so a title that quotes the number is masked. */
-function getShortcutTitle({ title, docNumber }) {
-  return docNumber ? title.split(docNumber).join('••••') : title;
-}
-
 function createShortcut(document) {
   return {
     id: document.id,
-    title: getShortcutTitle(document),
+    title: maskDocumentNumber(document.title, document.docNumber),
     href: `/document/viewer?id=${document.id}`,
   };
 }

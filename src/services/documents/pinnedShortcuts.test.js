@@ -27,6 +27,14 @@ test('a shortcut opens the viewer and never contains the document number', async
   ]);
 });
 
+test.each([
+  ['Visa xs 20-47', 'XS2047', 'Visa ••••'],
+  ['Visa XS2047', 'XS 2047', 'Visa ••••'],
+  ['Visa 2031', '1', 'Visa 2031'],
+])('the title %j with the number %j is shown as %j', async (title, docNumber, expectedTitle) => {
+  expect(getTitles(await createAccountWithPins([{ title, docNumber }]))).toEqual([expectedTitle]);
+});
+
 test('deleting a document removes its shortcut', async () => {
   const account = await createAccountWithPins([{ title: 'A' }, { title: 'B' }]);
   await account.records.deleteRecord('document', 'document-0');

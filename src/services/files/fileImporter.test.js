@@ -252,3 +252,17 @@ test('any damaged file gives a verifiable part or a refusal, and leaves nothing 
     { seed: 1, numRuns: 400 },
   );
 });
+
+test('an upload past accountFileBytes is refused at once, and its part stays usable', async () => {
+  const part = await importBytes(createPdfBytes());
+  const document = await account.receiveDocument();
+  const sizeBytes = LIMITS.accountFileBytes - part.sizeBytes + 1;
+  await account.records.applyServerRecords('document', [{ ...document, sizeBytes }]);
+  await expect(buildUpload([part])).rejects.toMatchObject({
+    code: 'limit-exceeded',
+    details: { limit: 'accountFileBytes' },
+  });
+
+  await account.records.deleteRecord('document', document.id);
+  expect((await buildUpload([part])).sha256).toBe(part.sha256);
+});

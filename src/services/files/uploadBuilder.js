@@ -1,12 +1,14 @@
+import { sumFileBytes } from '../../domain/accountLimits';
 import { listFileKeys } from '../../domain/documentFile';
 import { AppError } from '../../domain/errors';
 import { MIME_TYPES } from '../../domain/fileType';
+import { assertWithinLimit } from '../../domain/limits';
 import { isUnusableEntryError } from './fileCache';
 import { buildPhotoPdf } from './photoPdf';
 
 /** Builds the `local.upload` of a document from staged parts. */
 export function createUploadBuilder(context) {
-  const { crypto, fileCache, cacheCleaner } = context;
+  const { user, crypto, recordStore, fileCache, cacheCleaner } = context;
 
   async function writeContent(parts, fileKey) {
     if (parts.length === 1) {
@@ -45,6 +47,10 @@ export function createUploadBuilder(context) {
     cacheCleaner.reserveKeys(listFileKeys(keys));
     try {
       const content = await cacheCleaner.retryOnFullDisk(() => writeFiles(parts, keys));
+      if (ownerId === user.id) {
+        const storedBytes = sumFileBytes(recordStore.listRecords('document'));
+        assertWithinLimit('accountFileBytes', storedBytes + content.sizeBytes);
+      }
       return { ...keys, ...content, stagedKeys: parts.flatMap(listFileKeys), error: null };
     } catch (error) {
       cacheCleaner.releaseKeys(listFileKeys(keys));

@@ -1,16 +1,14 @@
-import clamp from 'lodash/clamp';
 import { MAX_FAILED_UNLOCK_COUNT, UNLOCK_WAIT_MS } from '../../domain/noteLock';
 
 const STORED_VALUE_NAME = 'noteUnlockAttempts';
-const NO_FAILURES = { failureCount: 0, waitEndsAtMs: null };
+const NO_FAILURES = { failureCount: 0, waitStartMs: null };
 
 /**
- * Counts wrong passwords per salt, so that a note and its conflict copies share one count. While
- * the app runs, a wait follows the monotonic clock. After a restart only the wall clock is left,
- * and the remainder is capped so that a clock set back cannot extend the wait without bound.
+ * Counts wrong passwords per salt, so that a note and its conflict copies share one count. A wait
+ * follows the monotonic clock only, so changing the date neither shortens nor extends it.
  */
 export function createUnlockThrottle({ clock, recordStore }) {
-  const monotonicDeadlines = new Map();
+  const waitStartsMs = new Map();
   let attemptsBySalt = null;
 
   async function readAttempts(salt) {
@@ -25,21 +23,22 @@ export function createUnlockThrottle({ clock, recordStore }) {
     return recordStore.writeValue(STORED_VALUE_NAME, attemptsBySalt);
   }
 
-  function startWait(salt, durationMs) {
-    monotonicDeadlines.set(salt, clock.getMonotonicMs() + durationMs);
+  function getRemainingWaitMs(salt, storedStartMs) {
+    const monotonicMs = clock.getMonotonicMs();
+    if (!waitStartsMs.has(salt)) {
+      // A reboot resets the clock, and then only the time since that reset has certainly passed.
+      waitStartsMs.set(salt, storedStartMs <= monotonicMs ? storedStartMs : 0);
+    }
+    return Math.max(0, waitStartsMs.get(salt) + UNLOCK_WAIT_MS - monotonicMs);
   }
 
   /** Resolves with `{ remainingWaitMs, remainingAttemptCount }`. */
   async function getStatus(salt) {
-    const { failureCount, waitEndsAtMs } = await readAttempts(salt);
-    if (waitEndsAtMs !== null && !monotonicDeadlines.has(salt)) {
-      startWait(salt, clamp(waitEndsAtMs - clock.getNowMs(), 0, UNLOCK_WAIT_MS));
-    }
-    const remainingWaitMs =
-      waitEndsAtMs === null
-        ? 0
-        : Math.max(0, monotonicDeadlines.get(salt) - clock.getMonotonicMs());
-    return { remainingWaitMs, remainingAttemptCount: MAX_FAILED_UNLOCK_COUNT - failureCount };
+    const { failureCount, waitStartMs } = await readAttempts(salt);
+    return {
+      remainingWaitMs: waitStartMs === null ? 0 : getRemainingWaitMs(salt, waitStartMs),
+      remainingAttemptCount: MAX_FAILED_UNLOCK_COUNT - failureCount,
+    };
   }
 
   return {
@@ -47,12 +46,11 @@ export function createUnlockThrottle({ clock, recordStore }) {
 
     async recordFailure(salt) {
       const failureCount = (await readAttempts(salt)).failureCount + 1;
-      if (failureCount < MAX_FAILED_UNLOCK_COUNT) {
-        attemptsBySalt[salt] = { failureCount, waitEndsAtMs: null };
-      } else {
-        attemptsBySalt[salt] = { failureCount: 0, waitEndsAtMs: clock.getNowMs() + UNLOCK_WAIT_MS };
-        startWait(salt, UNLOCK_WAIT_MS);
-      }
+      attemptsBySalt[salt] =
+        failureCount < MAX_FAILED_UNLOCK_COUNT
+          ? { failureCount, waitStartMs: null }
+          : { failureCount: 0, waitStartMs: clock.getMonotonicMs() };
+      waitStartsMs.delete(salt);
       await writeAttempts();
     },
 

@@ -16,11 +16,12 @@ export function registerBackgroundTasks({ backgroundTasks, session, errorReporte
   }
 
   function runSync() {
-    return runWithAccount(async ({ reminders, sync, uploads, files }) => {
+    return runWithAccount(async ({ reminders, sync, sharedDocuments, uploads, files }) => {
       // The OS can end the task during a slow sync, so the local state is reconciled first.
       await reminders.reconcile();
       await sync.run();
       await reminders.reconcile();
+      await sharedDocuments.refresh();
       await Promise.all([uploads.run(), files.runMaintenance()]);
     });
   }

@@ -8,6 +8,7 @@ import {
 import { createReminderServices } from '.';
 import { getDueOccurrence, getReopenChanges } from '../../domain/recurrence';
 import { createFileServices } from '../files';
+import { createSharingServices } from '../sharing';
 import { registerBackgroundTasks } from './backgroundTasks';
 
 async function deliverTaskReminder(fields) {
@@ -108,7 +109,7 @@ describe('background tasks', () => {
     account.appState.setState('background');
     const services = await account.restart({
       shouldWaitForLoad: false,
-      features: [createFileServices, createReminderServices],
+      features: [createFileServices, createReminderServices, createSharingServices],
     });
     registerBackgroundTasks({ ...services, session: { waitForAccount: async () => services } });
     return services;
@@ -122,6 +123,20 @@ describe('background tasks', () => {
 
     expect(getTask(services).state).toBe('done');
     expect(account.notifications.isPresented(notification.id)).toBe(false);
+  });
+
+  it('removes a revoked shared document with the app closed (S2)', async () => {
+    const { account } = await deliverTaskReminder();
+    const document = { id: 'owner_visa', documentId: 'visa', ownerId: 'owner', revision: 1 };
+    account.api.handlers.listShared = () => ({ documents: [document], hasMore: false });
+    const { recordStore, sharedDocuments } = await launchHeadless(account);
+    await sharedDocuments.refresh();
+    expect(recordStore.listRecords('sharedDocument')).toHaveLength(1);
+    account.api.handlers.listShared = () => ({ documents: [], hasMore: false });
+
+    await account.backgroundTasks.runSyncTask();
+
+    expect(recordStore.listRecords('sharedDocument')).toEqual([]);
   });
 
   it('extends the schedule when the server is unavailable', async () => {

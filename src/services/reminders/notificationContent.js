@@ -1,6 +1,6 @@
-import escapeRegExp from 'lodash/escapeRegExp';
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
+import { maskDocumentNumber } from '../../domain/documentNumber';
 import { NOTIFICATION_CATEGORIES, SNOOZE_MINUTES } from '../../domain/reminders';
 import { getItemReminderMs, getItemTimeZone } from '../../domain/reminderTimes';
 import {
@@ -16,8 +16,6 @@ import { createFormat } from '../../i18n/format';
 export const TEST_NOTIFICATION_ID = 'test';
 
 const CHANNELS = ['gentle', 'quiet', 'urgent'];
-/** Shorter numbers would match ordinary words and dates. */
-const MIN_MASKED_LENGTH = 4;
 
 const translate = (key, values) => i18n.t(`reminders.notification.${key}`, values);
 
@@ -38,15 +36,6 @@ export function getConfigurationTexts() {
       actions.map((action) => [action, translate(`actions.${action}`, { count: SNOOZE_MINUTES })]),
     ),
   };
-}
-
-/** Notifications show on the lock screen, so a number typed into a title is hidden too. */
-function maskDocumentNumber(title, document) {
-  const characters = [...(document?.docNumber ?? '').replace(/[\s./-]/g, '')];
-  if (characters.length < MIN_MASKED_LENGTH) {
-    return title;
-  }
-  return title.replace(new RegExp(characters.map(escapeRegExp).join('[\\s./-]*'), 'gi'), '••••');
 }
 
 function getDayRelation(dayCount) {
@@ -93,7 +82,7 @@ function getTimedBody(item, { fireAt, occurrence }, { timeZone, formatSettings }
 function getItemContent(entry, context) {
   const { source: item, linkedDocument } = context;
   return {
-    title: maskDocumentNumber(item.title, linkedDocument),
+    title: maskDocumentNumber(item.title, linkedDocument?.docNumber),
     body:
       item.allDay || getTimePart(entry.occurrence) === ''
         ? getDateBody(`${item.kind}AllDay`, entry, context)
@@ -109,7 +98,7 @@ function getContent(entry, context) {
   }
   if (entry.sourceType === 'document') {
     return {
-      title: maskDocumentNumber(context.source.title, context.source),
+      title: maskDocumentNumber(context.source.title, context.source.docNumber),
       body: getDateBody('document', entry, context),
       category: 'document',
     };

@@ -4,6 +4,7 @@ import { createAccountServices } from '../../../src/services/createAccountServic
 import { createFileServices } from '../../../src/services/files';
 import { createReminderServices } from '../../../src/services/reminders';
 import { registerBackgroundTasks } from '../../../src/services/reminders/backgroundTasks';
+import { createSharingServices } from '../../../src/services/sharing';
 import { createSystemPrompts } from '../../../src/services/systemPrompts';
 import { createSettingsStore } from '../../../src/store/settingsStore';
 import { InvariantViolation, createOracle } from './oracle';
@@ -36,6 +37,7 @@ export function createDevice({ platformName, nowMs, timeZone, server }) {
     const { services, stop } = createAccountServices(context, account, [
       createFileServices,
       createReminderServices,
+      createSharingServices,
     ]);
     registerBackgroundTasks({ ...context, session: { waitForAccount: async () => services } });
     app = { services: { ...context, ...services }, stop };
