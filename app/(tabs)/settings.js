@@ -34,7 +34,7 @@ export default function SettingsScreen() {
           isDestructive
           icon="trash-outline"
           title={t('deleteAccount.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </SettingsSection>
       <SettingsSection title={t('sections.about')}>
@@ -43,7 +43,7 @@ export default function SettingsScreen() {
           icon="shield-checkmark-outline"
           tone="info"
           title={t('privacy.title')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <ListRow
           hasDivider

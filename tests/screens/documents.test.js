@@ -258,6 +258,40 @@ describe('the form', () => {
     expect(await screen.findByRole('button', { name: /^Remove (file|page)/ })).toBeOnTheScreen();
   });
 
+  test('an import that ends after the form was discarded leaves no draft', async () => {
+    const app = await openNewForm();
+    const { pickers, fileImporter, documentDraft } = app.getServices();
+    let finishPick;
+    const pickFiles = jest
+      .spyOn(pickers, 'pickFiles')
+      .mockReturnValue(new Promise((resolve) => (finishPick = resolve)));
+    const pickParts = jest.spyOn(fileImporter, 'pickParts');
+    await pressControl('Camera');
+    await waitFor(() => expect(pickFiles).toHaveBeenCalled());
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    finishPick([pickers.createPickedFile({ bytes: createJpegBytes() })]);
+    await act(() => pickParts.mock.results[0].value);
+
+    expect(documentDraft.getDraft()).toBeNull();
+  });
+
+  test('Close during a save does not offer to discard what is being saved', async () => {
+    const app = await openNewForm();
+    await choosePdf(app, 'Work visa.pdf');
+    let finishWrites;
+    const writeGate = new Promise((resolve) => (finishWrites = resolve));
+    app.dependencies.storage.interceptWrites(() => writeGate);
+    await pressControl('Save document');
+
+    await pressControl('Close');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    finishWrites();
+
+    expect(await screen.findByRole('heading', { name: 'Work visa' })).toBeOnTheScreen();
+  });
+
   test('a saved form does not reopen at the next start', async () => {
     const app = await openNewForm();
     await choosePdf(app);
@@ -304,6 +338,14 @@ describe('the detail screen', () => {
     await pressControl(/^Passport, Passport/);
     await pressControl('Copy document number');
     expect(app.dependencies.clipboard.copiedTexts).toEqual(['XS2047719']);
+  });
+
+  test('a double tap on a row opens it once', async () => {
+    const app = await launchWithDocuments([{}]);
+    const row = await screen.findByTestId('document-row');
+    await act(async () => [1, 2].forEach(() => fireEvent.press(row)));
+    await pressControl('Back');
+    expect(app.getPathname()).toBe('/');
   });
 
   test('deleting needs a confirmation and returns to the list', async () => {

@@ -124,6 +124,23 @@ describe('the owner', () => {
     await screen.findByText('Your file is back');
     expect(listDocuments(app)[0].fileKey).toBe(original.fileKey);
   });
+
+  test('is told about a replacement by an editor whose account is deleted', async () => {
+    await openDetail(async (device) => {
+      const { local, ...document } = await uploadDocument(device);
+      const replacedAt = document.updatedAt;
+      const previousFile = {
+        replacedAt,
+        replacedByName: null,
+        expiresAt: '2100-01-01T00:00:00.000Z',
+      };
+      device.setOnline(false);
+      await device
+        .getServices()
+        .records.applyServerRecord('document', { ...document, previousFile });
+    });
+    expect(await screen.findByText('A deleted account replaced the file')).toBeOnTheScreen();
+  });
 });
 
 describe('a recipient', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { getTheme } from '../../src/theme';
+import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { buildDocumentFields } from '../support/recordFields';
 
@@ -106,6 +107,28 @@ describe('storage', () => {
   });
 });
 
+describe('a rendering error', () => {
+  it('is reported and shows the crash screen, from which Try again restores the app', async () => {
+    const app = await launchApp({ prepare: saveDocument });
+    const { dependencies } = app;
+    await screen.findByText('My passport');
+    const error = new Error('isOnline failed during rendering');
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const isOnline = jest.spyOn(dependencies.network, 'isOnline').mockImplementation(() => {
+      throw error;
+    });
+
+    await app.navigate('/document/passport');
+    await findHeading('Something went wrong');
+    expect(dependencies.errorReporter.errors).toContain(error);
+    isOnline.mockRestore();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('My passport')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});
+
 describe('app lock', () => {
   async function enableAppLock(device) {
     await device.getServices().appLock.setEnabled(true);
@@ -176,6 +199,28 @@ describe('settings', () => {
     await pressButton('Sign out anyway');
 
     expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+  });
+
+  it('clears offline storage except for pinned and unuploaded files', async () => {
+    const documents = [];
+    const app = await launchApp({
+      url: '/settings',
+      async prepare(device) {
+        documents.push(await uploadDocument(device));
+        documents.push(await uploadDocument(device, { pinnedAt: '2027-01-01T00:00:00.000Z' }));
+        device.setOnline(false);
+        documents.push(await uploadDocument(device));
+      },
+    });
+    await screen.findByRole('button', { name: 'Clear offline storage', disabled: false });
+
+    await pressButton('Clear offline storage');
+    await pressButton('Clear');
+
+    await screen.findByRole('button', { name: 'Clear offline storage', disabled: true });
+    const openings = documents.map(app.getServices().files.openFile);
+    const statuses = (await Promise.allSettled(openings)).map(({ status }) => status);
+    expect(statuses).toEqual(['rejected', 'fulfilled', 'fulfilled']);
   });
 
   it('applies the chosen appearance', async () => {

@@ -233,6 +233,17 @@ describe('the detail screen', () => {
     expect(await screen.findByRole('button', { name: 'Reopen' })).toBeOnTheScreen();
   });
 
+  test('a double tap on Mark done completes one occurrence of a series', async () => {
+    const app = await launchWithItems({ pack: { ...PACK, repeat: 'daily' } }, '/item/pack');
+    const button = await screen.findByRole('button', { name: 'Mark done' });
+    const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await act(async () => fireEvent.press(button));
+    await act(async () => fireEvent.press(button));
+    dateNow.mockRestore();
+    await screen.findByText(/^Last done/);
+    expect(listItems(app)).toMatchObject([{ lastCompletedOccurrence: PACK.start }]);
+  });
+
   test('Delete returns to the list and offers Undo', async () => {
     const app = await launchWithItems({ pack: PACK });
     await pressControl(/^Pack/);

@@ -4,6 +4,7 @@ import { createPdfBytes } from '../../dev/fakes/files/specimens';
 import { FAKE_PDF_PASSWORD } from '../../dev/fakes/viewer/viewerPage';
 import { PAGE_MESSAGES } from '../../src/domain/viewerProtocol';
 import { createTestDevice } from '../support/createTestDevice';
+import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { createPdf } from '../support/pdfFixtures';
 
@@ -155,6 +156,26 @@ test('explains a file that is not on this phone, and opens it on reconnecting', 
   await act(async () => app.setOnline(true));
   await waitForPage();
   expect(screen.getByText('Available offline')).toBeOnTheScreen();
+});
+
+test('gives the preview to the zoomable page while the file is not on this phone', async () => {
+  const otherDevice = await createTestDevice();
+  const document = await otherDevice.signIn().then(() => uploadDocument(otherDevice));
+  let previewUri;
+  const app = await launchApp({
+    account: otherDevice.account,
+    url: `/document/viewer?id=${document.id}`,
+    async prepare(device) {
+      previewUri = await device.getServices().files.readPreviewUri(document);
+      device.setOnline(false);
+    },
+  });
+  await displayPreview();
+  await screen.findByRole('button', { name: 'Retry' });
+  await waitFor(() => expect(screen.queryByLabelText(/^Preview of/)).toBeNull());
+
+  const pageBytes = Buffer.from(app.dependencies.WebView.getPage().getBytes());
+  expect(previewUri).toBe(`data:image/jpeg;base64,${pageBytes.toString('base64')}`);
 });
 
 test('says so when the document does not exist', async () => {

@@ -6,18 +6,19 @@ import ConfirmDialog from './ConfirmDialog';
 
 /**
  * Asks before the screen is removed while `isDirty`. Render `discardPrompt`, and call
- * `allowLeaving()` before navigating away after a save.
+ * `allowLeaving()` before navigating away after a save. While `isSaving` the screen stays, because
+ * the changes can no longer be discarded and the save may still fail.
  */
-export function useDiscardPrompt(isDirty, { onDiscard } = {}) {
+export function useDiscardPrompt(isDirty, { isSaving = false, onDiscard } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isDirty || isSaving, ({ data }) => {
     if (isLeavingAllowedRef.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!isSaving) {
       setBlockedAction(data.action);
     }
   });

@@ -33,12 +33,12 @@ export default function DocumentActionSheet({ document, isOpen, onClose }) {
     {
       label: t('documents.actions.details'),
       icon: 'information-circle-outline',
-      onPress: () => router.push(`/document/${document.id}`),
+      onPress: () => router.navigate(`/document/${document.id}`),
     },
     isOwner && {
       label: t('common.edit'),
       icon: 'create-outline',
-      onPress: () => router.push(`/document/form?id=${document.id}`),
+      onPress: () => router.navigate(`/document/form?id=${document.id}`),
     },
     isOwner && {
       label: t('common.delete'),

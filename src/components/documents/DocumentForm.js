@@ -34,7 +34,8 @@ export default function DocumentForm({ document, folderId }) {
   });
   const { isDirty, isSubmitting } = form.formState;
   const isResumed = values !== initialValues;
-  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty || isResumed, {
+  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty || isResumed || isImporting, {
+    isSaving: isSubmitting,
     onDiscard: () =>
       fileImporter.discardParts(form.getValues('fileParts')).catch(errorReporter.report),
   });

@@ -48,7 +48,7 @@ export default function DocumentList({ documents, folderNames, search }) {
 
   function addDocument() {
     const params = selectedFolderId === null ? {} : { folderId: selectedFolderId };
-    router.push({ pathname: '/document/form', params });
+    router.navigate({ pathname: '/document/form', params });
   }
 
   return (

@@ -77,7 +77,7 @@ export default function DocumentRowFrame({
             leading={<DocumentTile document={document} />}
             trailing={!isStacked && badgeGroup}
             aria-label={spokenParts.filter(Boolean).join(', ')}
-            onPress={() => router.push(`/document/${document.id}`)}
+            onPress={() => router.navigate(`/document/${document.id}`)}
             onLongPress={() => onShowActions(document)}
             {...accessibilityProps}
           />

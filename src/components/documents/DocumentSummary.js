@@ -14,7 +14,7 @@ import ExpiryBadge from './ExpiryBadge';
 export default function DocumentSummary({ document }) {
   const { t } = useTranslation();
   const tagsText = formatTags(document.tags ?? []);
-  const openViewer = () => router.push(`/document/viewer?id=${document.id}`);
+  const openViewer = () => router.navigate(`/document/viewer?id=${document.id}`);
 
   return (
     <View style={styles.summary}>

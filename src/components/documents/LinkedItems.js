@@ -38,7 +38,7 @@ export default function LinkedItems({ documentId }) {
             subtitle={
               occurrence ? format.formatDateTime(occurrence) : t('documents.detail.itemUndated')
             }
-            onPress={() => router.push(`/item/${item.id}`)}
+            onPress={() => router.navigate(`/item/${item.id}`)}
           />
         ))}
       </Card>

@@ -21,7 +21,7 @@ export default function OwnDocumentDetail({ document }) {
   const hasIcons = !useIsRowStacked();
   const [isSharing, setIsSharing] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const openForm = () => router.push(`/document/form?id=${document.id}`);
+  const openForm = () => router.navigate(`/document/form?id=${document.id}`);
 
   return (
     <DocumentDetailScreen

@@ -46,7 +46,7 @@ function PinnedCard({ document, onShowActions }) {
   return (
     <Touchable
       accessibilityHint={t('documents.pinned.hint')}
-      onPress={() => router.push(`/document/viewer?id=${document.id}`)}
+      onPress={() => router.navigate(`/document/viewer?id=${document.id}`)}
       onLongPress={() => onShowActions(document)}
     >
       <GradientCard

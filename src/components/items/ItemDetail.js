@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import throttle from 'lodash/throttle';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAgendaEntry } from '../../domain/agenda';
 import { useCurrentTime } from '../../hooks/items/useCurrentTime';
@@ -19,10 +21,17 @@ import ItemSummary from './ItemSummary';
 import LinkedDocumentCard from './LinkedDocumentCard';
 import { openDocumentViewer } from './openDocumentViewer';
 
+// After a tap the same button completes the next occurrence, or reopens the task.
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
 export default function ItemDetail({ item, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { setTaskDone } = useItemActions();
+  const actions = useItemActions();
+  const setTaskDone = useMemo(
+    () => throttle(actions.setTaskDone, DOUBLE_TAP_TIMEOUT_MS, { trailing: false }),
+    [actions],
+  );
   const document = useRecord('document', item.linkedDocumentId);
   const { occurrence, status } = getAgendaEntry(item, useCurrentTime());
   const isTask = item.kind === 'task';

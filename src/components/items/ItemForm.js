@@ -29,7 +29,7 @@ export default function ItemForm({ item, initialKind }) {
   const now = useCurrentTime();
   const { form, draft, changeDraft, saveDraft, isNew } = useItemForm(item, initialKind);
   const { errors, isDirty, isSubmitting } = form.formState;
-  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty);
+  const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty, { isSaving: isSubmitting });
   const [hasExtraFields, setHasExtraFields] = useState(
     draft.description !== '' || draft.tags.length > 0,
   );

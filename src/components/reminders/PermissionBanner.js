@@ -34,7 +34,7 @@ export default function PermissionBanner({ style }) {
         title={t('reminders.banner.missedTitle', { count: missedCount })}
         message={t('reminders.banner.missedMessage')}
         actionLabel={t('reminders.banner.review')}
-        onAction={() => router.push('/settings/reminders')}
+        onAction={() => router.navigate('/settings/reminders')}
         style={style}
       />
     );

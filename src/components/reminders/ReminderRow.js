@@ -26,7 +26,7 @@ export default function ReminderRow({ reminder, timeText, dateText, timeWidth, h
         feedback="highlight"
         aria-label={[timeText, dateText, title, label].filter(Boolean).join(', ')}
         style={styles.row}
-        onPress={() => router.push(`/${sourceType}/${sourceId}`)}
+        onPress={() => router.navigate(`/${sourceType}/${sourceId}`)}
       >
         <View style={[styles.time, { minWidth: timeWidth }]}>
           <Text variant="bodyStrong">{timeText}</Text>

@@ -66,7 +66,7 @@ export default function ReminderSettingsRows() {
             <Badge tone="warning" label={t('reminders.settings.toFix', { count: failingCount })} />
           )
         }
-        onPress={() => router.push('/settings/reminders')}
+        onPress={() => router.navigate('/settings/reminders')}
       />
       <QuietHoursSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>

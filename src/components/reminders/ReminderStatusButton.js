@@ -12,7 +12,7 @@ export default function ReminderStatusButton() {
     <IconButton
       icon={isOff ? 'notifications-off-outline' : 'notifications-outline'}
       label={t(isOff ? 'reminders.status.titleWhenOff' : 'reminders.status.title')}
-      onPress={() => router.push('/settings/reminders')}
+      onPress={() => router.navigate('/settings/reminders')}
     />
   );
 }

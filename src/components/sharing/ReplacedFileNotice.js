@@ -27,7 +27,7 @@ export default function ReplacedFileNotice({ document }) {
   if (!previousFile || Date.parse(previousFile.expiresAt) <= nowMs || document.local.upload) {
     return null;
   }
-  const name = previousFile.replacedByName;
+  const name = previousFile.replacedByName ?? t('sharing.replace.deletedEditor');
   return (
     <>
       <Notice
@@ -47,7 +47,7 @@ export default function ReplacedFileNotice({ document }) {
         isLoading={isPending}
         icon="arrow-undo-outline"
         title={t('sharing.replace.restoreTitle')}
-        message={t('sharing.replace.restoreMessage', { name })}
+        message={t('sharing.replace.restoreMessage')}
         confirmLabel={t('sharing.replace.restoreConfirm')}
         onConfirm={() => mutate()}
         onCancel={() => setIsConfirming(false)}

@@ -14,13 +14,14 @@ import PasswordForm from './PasswordForm';
 import PreviewImage from './PreviewImage';
 import StageMessage from './StageMessage';
 import SwipeArea from './SwipeArea';
+import ZoomablePreview from './ZoomablePreview';
 
 /**
  * Displays one file: the native preview at once, then the web view's page. The web view starts
  * only after the preview has painted, and stays covered until it has rendered.
  */
 export default function FileView({ document, onSwipe }) {
-  const { WebView } = useServices();
+  const { WebView, files } = useServices();
   const { colors } = useTheme();
   const file = getDisplayedFile(document);
   const previewUri = usePreviewUri(document);
@@ -29,7 +30,7 @@ export default function FileView({ document, onSwipe }) {
     isLoaded: previewUri !== null,
   });
   const fileState = useFileState(document);
-  const page = useViewerPage(document, { onSwipe });
+  const page = useViewerPage({ openFile: () => files.openFile(document), onSwipe });
   useRetryOnRecovery(page, fileState);
 
   const message = getStageMessage(page, fileState);
@@ -38,17 +39,34 @@ export default function FileView({ document, onSwipe }) {
   // The other pages of a PDF may be intact.
   const hasPageControl = page.pageCount !== null || !isCoveredByText;
 
+  const coverStyle = [StyleSheet.absoluteFill, { backgroundColor: colors.viewerBackground }];
+  const previewImage = isPreviewVisible && (
+    <PreviewImage uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
+  );
+
   function renderCover() {
     if (page.status === 'locked') {
       return <PasswordForm isIncorrect={page.isPasswordIncorrect} onSubmit={page.submitPassword} />;
     }
     return (
       <>
-        {isPreviewVisible && (
-          <PreviewImage uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
-        )}
+        {previewImage}
         {message && <StageMessage {...message} isBelowPreview={isPreviewVisible} />}
         {!message && !isPreviewVisible && previewGate.isOpen && <OpeningIndicator />}
+      </>
+    );
+  }
+
+  // The preview is all that this phone has, and its barcode may still have to be scanned.
+  if (page.status === 'unreadable' && isPreviewVisible) {
+    return (
+      <>
+        <ZoomablePreview key={previewUri} uri={previewUri} onSwipe={onSwipe}>
+          <SwipeArea onSwipe={onSwipe} style={coverStyle}>
+            {previewImage}
+          </SwipeArea>
+        </ZoomablePreview>
+        <StageMessage {...message} isBelowPreview />
       </>
     );
   }
@@ -62,10 +80,7 @@ export default function FileView({ document, onSwipe }) {
           </View>
         )}
         {page.status !== 'rendered' && (
-          <SwipeArea
-            onSwipe={onSwipe}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.viewerBackground }]}
-          >
+          <SwipeArea onSwipe={onSwipe} style={coverStyle}>
             {renderCover()}
           </SwipeArea>
         )}

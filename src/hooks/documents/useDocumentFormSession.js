@@ -34,9 +34,13 @@ export function useDocumentFormSession({ document, folderId, folderNames }) {
     [navigation, documentDraft, errorReporter],
   );
 
-  // A failed write must not block the picker; the form itself still holds the values.
-  const saveDraft = (values) =>
-    documentDraft.saveDraft({ ...formSession, values }).catch(errorReporter.report);
+  async function saveDraft(values) {
+    // An import can finish after the form was discarded.
+    if (navigation.isFocused()) {
+      // A failed write must not block the picker; the form itself still holds the values.
+      await documentDraft.saveDraft({ ...formSession, values }).catch(errorReporter.report);
+    }
+  }
 
   return { ...formSession, saveDraft };
 }

@@ -21,11 +21,11 @@ const INITIAL_STATE = {
 };
 
 /**
- * Drives the viewer page that displays the file of `document`. Spread `webViewProps` on the web
+ * Drives the viewer page that displays the result of `openFile()`. Spread `webViewProps` on the web
  * view and key it by `attemptCount`. `onSwipe(step)` receives horizontal swipes, 1 for forward.
  */
-export function useViewerPage(document, { onSwipe }) {
-  const { files, crypto, errorReporter } = useServices();
+export function useViewerPage({ openFile, onSwipe }) {
+  const { crypto, errorReporter } = useServices();
   const webViewRef = useRef(null);
   const openingRef = useRef(null);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -53,8 +53,8 @@ export function useViewerPage(document, { onSwipe }) {
     down: () => turnPage(-1),
   };
 
-  async function openFile() {
-    openingRef.current = files.openFile(document);
+  async function handleReady() {
+    openingRef.current = openFile();
     await replyWith(({ mimeType, sizeBytes }) =>
       encodeMessage(APP_MESSAGES.open, { mimeType, sizeBytes }),
     );
@@ -68,7 +68,7 @@ export function useViewerPage(document, { onSwipe }) {
   }
 
   const messageHandlers = {
-    [PAGE_MESSAGES.ready]: openFile,
+    [PAGE_MESSAGES.ready]: handleReady,
     [PAGE_MESSAGES.readRange]: (range) =>
       replyWith((file) => encodeChunkMessage(file, range, crypto.encodeBase64)),
     [PAGE_MESSAGES.passwordRequired]: ({ isIncorrect }) =>

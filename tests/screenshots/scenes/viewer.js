@@ -107,6 +107,20 @@ export const scenes = [
     },
   },
   {
+    name: 'viewer-preview-only',
+    async prepare(app) {
+      await app.evaluate(({ files, recordStore }) =>
+        files.readPreviewUri(recordStore.getRecord('document', 'tax-card')),
+      );
+      await app.setOnline(false);
+      await app.navigate(REMOTE_DOCUMENT_PATH);
+      const { x, y, width, height } = await (await waitForViewerPage(app)).boundingBox();
+      await app.page.getByAltText(/^Preview of/).waitFor({ state: 'detached' });
+      await app.page.mouse.dblclick(x + width / 2, y + height / 2);
+      await app.page.frameLocator('iframe').locator('.detail-canvas').waitFor();
+    },
+  },
+  {
     name: 'viewer-damaged',
     async prepare(app) {
       await app.evaluate(({ files }) => {
