@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { proxyEmulators } = require('./emulatorProxy');
+const { serveOutbox } = require('./outbox');
 
 const config = getDefaultConfig(__dirname);
 const rootDirectory = path.dirname(__dirname);
@@ -11,6 +12,8 @@ config.resolver.blockList = [
   /[\\/](\.cache|\.git|functions[\\/]lib)[\\/]/,
 ];
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
-  proxyEmulators(request, response, () => metroMiddleware(request, response, next));
+  proxyEmulators(request, response, () =>
+    serveOutbox(request, response, () => metroMiddleware(request, response, next)),
+  );
 
 module.exports = config;

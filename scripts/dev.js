@@ -3,6 +3,7 @@ import { seedSampleData } from '../dev/sampleData';
 import { buildAll } from './build';
 import { startEmulators } from './emulators';
 import { startNodeProgram, waitForExit } from './processes';
+import { startScheduledJobs } from './scheduledJobs';
 
 const DATA_DIRECTORY = '.cache/emulator-data';
 const PORT = process.env.PORT ?? '8081';
@@ -33,6 +34,7 @@ export async function main(args) {
   });
   console.log('Preparing the test accounts');
   await seedSampleData();
+  const scheduledJobs = startScheduledJobs();
   printInstructions();
 
   const expoArguments = ['start', '--dev-client', '--port', PORT, ...args];
@@ -40,6 +42,7 @@ export async function main(args) {
     startNodeProgram('expo/bin/cli', expoArguments, { cwd: 'dev' }),
   );
   console.log('Saving the emulator data');
+  await scheduledJobs.stop();
   await emulators.stop();
   process.exitCode = exitCode;
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { launchBrowser } from '../../scripts/chromium';
 import { createAccountIdentity } from '../support/accounts';
 import { createSidewaysJpeg } from '../support/browser/imageFixtures';
@@ -62,13 +63,12 @@ test('an uploaded passport opens after an offline restart, and on a second devic
   expect([...app.errors, ...secondApp.errors]).toEqual([]);
 });
 
-test('an imported JPEG with EXIF orientation 6 is upright in the viewer (D6)', async () => {
+test.each([
+  ['a JPEG with EXIF orientation 6', createSidewaysJpeg],
+  ['HEIC content', () => readFileSync('tests/fixtures/red-above-blue.heic')],
+])('%s named card.jpg is upright in the viewer (D6)', async (_description, createBuffer) => {
   const app = await openApp(browser, { account: createAccountIdentity() });
-  await addDocument(app, {
-    name: 'card.jpg',
-    mimeType: 'image/jpeg',
-    buffer: createSidewaysJpeg(),
-  });
+  await addDocument(app, { name: 'card.jpg', mimeType: 'image/jpeg', buffer: createBuffer() });
   await app.page.getByRole('button', { name: `Open ${TITLE}` }).click();
 
   expect(isUpright(await capturePixels(await waitForViewerPage(app)))).toBe(true);

@@ -1,3 +1,4 @@
+import { readOutbox } from '../../dev/outbox';
 import { createTestServer } from '../server/support/testServer';
 import { advanceTo, createReminderAccount } from '../support/createReminderAccount';
 import { waitUntil } from '../support/waitUntil';
@@ -23,11 +24,7 @@ async function sendBackups() {
   advanceTo(phone, '2027-06-10T10:00');
   server.nowMs = phone.clock.getNowMs();
   await server.runJob('sendExpiryBackups');
-  await phone.pushService.deliverOutbox({
-    firestoreHost: process.env.FIRESTORE_EMULATOR_HOST,
-    projectId: server.projectId,
-    userId: owner.id,
-  });
+  await phone.pushService.deliverOutbox(await readOutbox(owner.id, server.projectId));
 }
 
 it('notifies a phone that never synced a document from another phone', async () => {

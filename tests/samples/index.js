@@ -18,9 +18,6 @@ async function runSample(app, directory, sample) {
   const buffer = await readFile(path.join(directory, sample.file));
   assert.equal(buffer.length, sample.sizeBytes);
   assert.equal(detectMimeType(buffer), sample.mimeType);
-  if (sample.mimeType === 'image/heic') {
-    return `phone only  ${sample.file}: type detected; Chromium has no HEIC decoder`;
-  }
   try {
     await checkSample(app, sample, buffer);
     return `passed      ${sample.file}`;

@@ -1,5 +1,10 @@
-import { createUnsupportedFileError } from '../../../src/domain/fileType';
+import { MIME_TYPES, createUnsupportedFileError } from '../../../src/domain/fileType';
 import { fitImageSize } from '../../../src/domain/imageSize';
+import { decodeHeic } from './decodeHeic';
+
+async function decodeBitmap(blob, mimeType) {
+  return createImageBitmap(mimeType === MIME_TYPES.heic ? await decodeHeic(blob) : blob);
+}
 
 async function encodeBitmap(bitmap, { mimeType, maxSide, quality }) {
   const { width, height } = fitImageSize(bitmap, maxSide);
@@ -13,14 +18,14 @@ async function encodeBitmap(bitmap, { mimeType, maxSide, quality }) {
   return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
 }
 
-/** The image processor on a canvas. Chromium cannot decode HEIC, so it refuses that as damaged. */
+/** The image processor on a canvas. */
 export function createBrowserImageProcessor({ fileSystem }) {
-  async function openImage(uri) {
+  async function openImage(uri, mimeType) {
     const blob = await (uri.startsWith('data:')
       ? (await fetch(uri)).blob()
       : fileSystem.getBlob(uri));
-    const bitmap = await createImageBitmap(blob).catch((cause) =>
-      Promise.reject(createUnsupportedFileError('damaged', 'createImageBitmap failed', cause)),
+    const bitmap = await decodeBitmap(blob, mimeType).catch((cause) =>
+      Promise.reject(createUnsupportedFileError('damaged', `Cannot decode ${mimeType}`, cause)),
     );
     return {
       width: bitmap.width,

@@ -10,39 +10,12 @@ export function createFakePushService() {
     await Promise.all([...listeners].map((listener) => listener(data)));
   }
 
-  /** Emits, once each, the messages of `userId` in the Firestore emulator's outbox. */
-  async function deliverOutbox({ firestoreHost, projectId, userId }) {
-    const documentsUrl = `http://${firestoreHost}/v1/projects/${projectId}/databases/(default)/documents`;
-    const response = await fetch(`${documentsUrl}:runQuery`, {
-      method: 'POST',
-      // The emulator's documented administrator token; the rules refuse every client.
-      headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
-      body: JSON.stringify({
-        structuredQuery: {
-          from: [{ collectionId: 'outbox' }],
-          where: {
-            fieldFilter: {
-              field: { fieldPath: 'userId' },
-              op: 'EQUAL',
-              value: { stringValue: userId },
-            },
-          },
-        },
-      }),
-    });
-    if (!response.ok) {
-      throw new Error(`The outbox query failed with status ${response.status}`);
-    }
-    const messages = (await response.json()).flatMap(({ document }) => document ?? []);
-    for (const { name, fields } of messages) {
-      if (fields.token.stringValue === FAKE_PUSH_TOKEN && !deliveredIds.has(name)) {
-        deliveredIds.add(name);
-        const data = fields.data.mapValue.fields;
-        await emit({
-          documentId: data.documentId.stringValue,
-          expiryDate: data.expiryDate.stringValue,
-          expiryReminderDays: Number(data.expiryReminderDays.integerValue),
-        });
+  /** Emits, once each, the `messages` from `readOutbox` that are addressed to this token. */
+  async function deliverOutbox(messages) {
+    for (const { id, token, data } of messages) {
+      if (token === FAKE_PUSH_TOKEN && !deliveredIds.has(id)) {
+        deliveredIds.add(id);
+        await emit(data);
       }
     }
   }
