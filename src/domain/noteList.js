@@ -30,10 +30,14 @@ export function getNotePreview(note) {
     .replace(/\s+/g, ' ');
 }
 
-function getSearchText(note) {
+/** Returns the text that a query is matched against, computed once per record. */
+export function getNoteSearchText(note) {
   if (!searchTextByNote.has(note)) {
     const tags = note.tags.map((tag) => `#${tag}`);
-    searchTextByNote.set(note, normalizeSearchText([note.title, ...tags, note.body].join('\n')));
+    searchTextByNote.set(
+      note,
+      normalizeSearchText([note.title, ...tags, note.locked ? '' : note.body].join('\n')),
+    );
   }
   return searchTextByNote.get(note);
 }
@@ -44,6 +48,6 @@ export function filterNotes(notes, { query, tag }) {
   return notes.filter(
     (note) =>
       (tag === null || hasTag(note.tags, tag)) &&
-      (words.length === 0 || (!note.locked && containsAllWords(getSearchText(note), words))),
+      (words.length === 0 || (!note.locked && containsAllWords(getNoteSearchText(note), words))),
   );
 }

@@ -1,42 +1,43 @@
-import memoize from 'lodash/memoize';
-import once from 'lodash/once';
 import { getExpiryStatus } from './expiry';
 import { resolveFolderId } from './folders';
 import { normalizeSearchText, removeSeparators, splitSearchWords } from './searchText';
 
 // Records are immutable, so a new index normalises only the documents that changed.
-const textCache = new WeakMap();
+const entryCache = new WeakMap();
 
-function getNormalizedText(document) {
-  if (!textCache.has(document)) {
-    const tags = (document.tags ?? []).map((tag) => `#${tag}`);
-    textCache.set(document, {
-      title: normalizeSearchText(document.title ?? ''),
-      details: normalizeSearchText([...tags, document.notes, document.ownerName].join('\n')),
-      number: removeSeparators(normalizeSearchText(document.docNumber ?? '')),
-    });
-  }
-  return textCache.get(document);
+/** `text` starts with the title, so one scan finds a word and tells whether the title has it. */
+function createEntry(document, typeLabel, folderName) {
+  const title = normalizeSearchText(document.title ?? '');
+  const tags = (document.tags ?? []).map((tag) => `#${tag}`).join('\n');
+  const details = [typeLabel, folderName, tags, document.notes, document.ownerName].join('\n');
+  const number = removeSeparators(normalizeSearchText(document.docNumber ?? ''));
+  const text = `${title}\n${normalizeSearchText(details)}\n${number}`;
+  return { text, titleLength: title.length, number, typeLabel, folderName };
 }
 
 /**
- * Returns an index of `documents` that normalises their text on the first query.
+ * Returns an index of `documents` that normalises each one's text when `getEntry` first needs it.
  * `folderNames` (a Map by id) and `typeLabels` (an object by type) hold the displayed names;
  * without them a document is found by its folder id and type.
  */
 export function createSearchIndex(documents, { folderNames, typeLabels } = {}) {
   const getFolderId = ({ folderId }) =>
     folderNames ? resolveFolderId(folderId, folderNames) : folderId;
-  const normalizeLabel = memoize(normalizeSearchText);
+  const entries = new Array(documents.length);
 
-  function createEntry(document) {
-    const typeLabel = typeLabels?.[document.type] ?? document.type ?? '';
+  function loadEntry(document) {
+    const typeLabel = typeLabels?.[document.type] ?? document.type;
     const folderName = folderNames ? folderNames.get(getFolderId(document)) : document.folderId;
-    const labels = normalizeLabel(`${typeLabel}\n${folderName ?? ''}`);
-    return { document, labels, text: getNormalizedText(document) };
+    let entry = entryCache.get(document);
+    if (!entry || entry.typeLabel !== typeLabel || entry.folderName !== folderName) {
+      entry = createEntry(document, typeLabel, folderName);
+      entryCache.set(document, entry);
+    }
+    return entry;
   }
 
-  return { documents, getFolderId, getEntries: once(() => documents.map(createEntry)) };
+  const getEntry = (document, index) => (entries[index] ??= loadEntry(document));
+  return { documents, getFolderId, getEntry };
 }
 
 /** A document passes when it matches any value of every non-empty filter. */
@@ -55,22 +56,22 @@ function createFilterPredicate({ getFolderId }, filters, currentDate) {
 }
 
 /** Returns -1 when a term is missing, else 2 per term in the title plus 1 for a title prefix. */
-function getMatchScore({ text, labels }, terms) {
+function getMatchScore(entry, terms) {
   let score = 0;
   // An indexed loop, because Hermes allocates an iterator per `for...of`.
   for (let index = 0; index < terms.length; index += 1) {
     const { word, number } = terms[index];
-    if (text.title.includes(word)) {
-      score += 2;
+    const position = entry.text.indexOf(word);
+    if (position >= 0 && position < entry.titleLength) {
+      score += position === 0 && index === 0 ? 3 : 2;
     } else if (
-      !labels.includes(word) &&
-      !text.details.includes(word) &&
-      !(number !== '' && text.number.includes(number))
+      position < 0 &&
+      (number === word || number === '' || !entry.number.includes(number))
     ) {
       return -1;
     }
   }
-  return score > 0 && text.title.startsWith(terms[0].word) ? score + 1 : score;
+  return score;
 }
 
 /** Returns the matching documents, best match first; equal matches keep the index's order. */
@@ -86,10 +87,10 @@ export function searchDocuments(searchIndex, { query, filters, currentDate }) {
 
   // Scores are small integers, so buckets replace a comparison sort. `flat` is slow in Hermes.
   const buckets = Array.from({ length: 2 * terms.length + 2 }, () => []);
-  searchIndex.getEntries().forEach((entry) => {
-    const score = matchesFilters(entry.document) ? getMatchScore(entry, terms) : -1;
-    if (score >= 0) {
-      buckets[score].push(entry.document);
+  searchIndex.documents.forEach((document, index) => {
+    const score = getMatchScore(searchIndex.getEntry(document, index), terms);
+    if (score >= 0 && matchesFilters(document)) {
+      buckets[score].push(document);
     }
   });
   return [].concat(...buckets.reverse());

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { searchDocuments } from '../../domain/search';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useCurrentDate } from '../useNow';
+import { useSlicedPreparation } from '../useSlicedPreparation';
 import { useDocumentSearchIndex } from './useDocumentSearchIndex';
 
 const NO_FILTERS = { types: [], tags: [], folderIds: [], expiryStatuses: [] };
@@ -24,6 +25,8 @@ export function useDocumentSearch(documents, folderNames) {
   );
 
   const searchIndex = useDocumentSearchIndex(documents, folderNames);
+  // The index is built while the first query is being debounced.
+  useSlicedPreparation(searchIndex.documents, searchIndex.getEntry, text !== '' && query === '');
   const results = useMemo(
     () => searchDocuments(searchIndex, { query, filters, currentDate }),
     [searchIndex, query, filters, currentDate],

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { filterNotes, sortNotes } from '../../domain/noteList';
+import { filterNotes, getNoteSearchText, sortNotes } from '../../domain/noteList';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useLoadState, useRecords } from '../useRecords';
+import { useSlicedPreparation } from '../useSlicedPreparation';
 import { useTagFilter } from '../useTagFilter';
 
 /** Returns the sorted notes that match the search text and tag, with the setters of both. */
@@ -13,6 +14,7 @@ export function useNoteList() {
   const debouncedQuery = useDebouncedValue(query);
 
   const sortedNotes = useMemo(() => sortNotes(allNotes), [allNotes]);
+  useSlicedPreparation(allNotes, getNoteSearchText, query !== '' && debouncedQuery === '');
   const notes = useMemo(
     () => filterNotes(sortedNotes, { query: debouncedQuery, tag }),
     [sortedNotes, debouncedQuery, tag],
