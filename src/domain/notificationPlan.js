@@ -102,11 +102,17 @@ export function planNotifications({
   );
   // One reminder more than fits shows that the plan is truncated.
   const options = { maxCount: maxPendingCount + 1, nowMs, timeZone, deliveredIds };
+  const itemReminders = listUpcomingItemReminders(items, options);
+  const documentReminders = listUpcomingDocumentReminders(documents, {
+    ...options,
+    reservedCount: RESERVED_DOCUMENT_COUNT,
+    horizonMs: itemReminders[maxPendingCount]?.fireAt ?? Infinity,
+  });
   const reminders = sortBy(
     [
       ...listLoggedReminders({ items, documents, reminderLog, timeZone, nowMs }),
-      ...listUpcomingItemReminders(items, options),
-      ...listUpcomingDocumentReminders(documents, options),
+      ...itemReminders,
+      ...documentReminders,
     ],
     getReminderSortKey,
   );

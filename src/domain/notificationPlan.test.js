@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { planNotifications } from './notificationPlan';
 import { createLogRecord } from './reminderLog';
-import { DAY_MS, HOUR_MS, formatAsUtc } from './time';
+import { DAY_MS, HOUR_MS, addDays, formatAsUtc } from './time';
 
 const NOW_MS = Date.parse('2027-03-01T00:00Z');
 
@@ -223,16 +223,35 @@ describe('schedule limit', () => {
     );
   });
 
-  it('makes fewer zone conversions for 5,000 items than the plan has entries', () => {
-    const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  // Offsets are cached by zone, so each case has a zone that no other test uses.
+  it.each([
+    ['5,000 items', 'America/Chicago', { items: buildTasks(5000, 8 * HOUR_MS) }],
+    [
+      'a monthly series before denser items',
+      'America/Denver',
+      {
+        items: [
+          buildItem({ start: '2027-03-01T00:00', repeat: 'monthly' }),
+          ...buildTasks(300, HOUR_MS),
+        ],
+      },
+    ],
+    [
+      'documents that expire after the last item that fits',
+      'America/Halifax',
+      {
+        items: buildTasks(300, HOUR_MS),
+        documents: Array.from({ length: 200 }, (_, index) =>
+          buildDocument({ id: `document-${index}`, expiryDate: addDays('2028-01-01', 7 * index) }),
+        ),
+      },
+    ],
+  ])('makes fewer zone conversions than the plan has entries: %s', (title, timeZone, records) => {
+    const format = jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
 
-    createPlan({
-      items: buildTasks(5000, 8 * HOUR_MS),
-      timeZone: 'America/Chicago',
-      maxPendingCount: 200,
-    });
-    const conversionCount = formatToParts.mock.calls.length;
-    formatToParts.mockRestore();
+    createPlan({ ...records, timeZone, maxPendingCount: 200 });
+    const conversionCount = format.mock.calls.length;
+    format.mockRestore();
 
     expect(conversionCount).toBeGreaterThan(0);
     expect(conversionCount).toBeLessThan(200);

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import sortedIndex from 'lodash/sortedIndex';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import {
   getDueOccurrence,
   getFollowingOccurrence,
@@ -75,23 +76,27 @@ function listItemCandidates(items, nowMs) {
 /** Returns the `maxCount` soonest item reminders after `nowMs` that are not in `deliveredIds`. */
 export function listUpcomingItemReminders(items, options) {
   const collector = createCollector(options);
-  for (const firstCandidate of listItemCandidates(items, options.nowMs).sort(compareLowerBounds)) {
-    const { item, offsetMin } = firstCandidate;
-    let candidate = firstCandidate;
-    while (candidate !== null && candidate.lowerBoundMs <= collector.getCutoffMs()) {
-      const reminder = createItemReminder(item, candidate.occurrence, offsetMin, options.timeZone);
-      collector.add(reminder);
-      const occurrence =
-        reminder.fireAt < collector.getCutoffMs()
-          ? getFollowingOccurrence(item, candidate.occurrence)
-          : null;
-      candidate = occurrence === null ? null : createItemCandidate(item, occurrence, offsetMin);
+  // A queue with the soonest candidate last. Series advance in turn, so none runs far ahead.
+  const queue = listItemCandidates(items, options.nowMs).sort(compareLowerBounds).reverse();
+  while (queue.length > 0 && queue[queue.length - 1].lowerBoundMs <= collector.getCutoffMs()) {
+    const { item, occurrence, offsetMin } = queue.pop();
+    const reminder = createItemReminder(item, occurrence, offsetMin, options.timeZone);
+    collector.add(reminder);
+    const nextOccurrence =
+      reminder.fireAt < collector.getCutoffMs() ? getFollowingOccurrence(item, occurrence) : null;
+    if (nextOccurrence !== null) {
+      const candidate = createItemCandidate(item, nextOccurrence, offsetMin);
+      const index = sortedIndexBy(queue, candidate, ({ lowerBoundMs }) => -lowerBoundMs);
+      queue.splice(index, 0, candidate);
     }
   }
   return collector.reminders;
 }
 
-/** Returns the `maxCount` soonest expiry reminders after `nowMs` that are not in `deliveredIds`. */
+/**
+ * Returns the `maxCount` soonest expiry reminders after `nowMs` that are not in `deliveredIds`.
+ * Beyond the first `reservedCount`, those after `horizonMs` may be omitted.
+ */
 export function listUpcomingDocumentReminders(documents, options) {
   const candidates = [];
   for (const document of documents) {
@@ -103,7 +108,9 @@ export function listUpcomingDocumentReminders(documents, options) {
   }
   const collector = createCollector(options);
   for (const { document, lowerBoundMs } of candidates.sort(compareLowerBounds)) {
-    if (lowerBoundMs <= collector.getCutoffMs()) {
+    const lastReservedMs = collector.reminders[options.reservedCount - 1]?.fireAt ?? Infinity;
+    const horizonMs = Math.max(options.horizonMs, lastReservedMs);
+    if (lowerBoundMs <= Math.min(collector.getCutoffMs(), horizonMs)) {
       collector.add(createDocumentReminder(document, options.timeZone));
     }
   }
