@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import { AppError } from '../domain/errors';
 import { createEncryptedStorage } from './encryptedStorage';
@@ -104,11 +105,26 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
     });
   }
 
+  /** A failed batch can have stored some rows, and a row that the cache lacks is never removed. */
+  async function cacheWrittenEntries(type, updates) {
+    const results = await encryptedStorage.readValues(
+      updates.map(([id]) => getEntryName(type, id)),
+    );
+    const writtenUpdates = updates.filter(([, entry], index) =>
+      isEqual(results[index].value, entry),
+    );
+    if (writtenUpdates.length > 0) {
+      writtenUpdates.forEach(([id, entry]) => cache.setEntry(type, id, entry));
+      cache.publishType(type);
+    }
+  }
+
   /**
    * Replaces each entry with `getNextEntry(entry, id, readError)`, in one storage call. A null
-   * entry is absent, and returning the same entry writes nothing.
+   * entry is absent, and returning the same entry writes nothing. With `defersAdditions`, a batch
+   * of only new entries may stay out of `state` until `publishAdditions` is called.
    */
-  function updateEntries(type, ids, getNextEntry) {
+  function updateEntries(type, ids, getNextEntry, { defersAdditions = false } = {}) {
     return runExclusively(async () => {
       const { isLoaded } = state.getState();
       await cacheEntries(type, isLoaded ? ids.filter((id) => cache.getReadError(type, id)) : ids);
@@ -118,11 +134,19 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
       if (updates.length === 0) {
         return;
       }
-      await encryptedStorage.writeValues(
-        updates.map(([id, entry]) => [getEntryName(type, id), entry]),
-      );
+      try {
+        await encryptedStorage.writeValues(
+          updates.map(([id, entry]) => [getEntryName(type, id), entry]),
+        );
+      } catch (error) {
+        await cacheWrittenEntries(type, updates);
+        throw error;
+      }
+      const isAddition = ([id]) =>
+        cache.getEntry(type, id) === null && !cache.getReadError(type, id);
+      const canDefer = defersAdditions && updates.every(isAddition);
       updates.forEach(([id, entry]) => cache.setEntry(type, id, entry));
-      cache.publishType(type);
+      (canDefer ? cache.publishIfDoubled : cache.publishType)(type);
     });
   }
 
@@ -181,6 +205,7 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
     waitUntilLoaded,
     updateEntry,
     updateEntries,
+    publishAdditions: cache.publishAdditions,
     readValue,
     writeValue,
     getDeviceKey: encryptedStorage.getDeviceKey,

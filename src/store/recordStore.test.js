@@ -163,3 +163,18 @@ describe('unreadable entries', () => {
     });
   });
 });
+
+it('removes a row that a partly failed batch has stored', async () => {
+  const { recordStore, records, storage } = await createTestAccount();
+  const storedKey = 'valise/user-1/folder/first';
+  storage.interceptWrites((key) => storage.setFull(key !== storedKey));
+  const folders = ['first', 'second'].map((id) => ({ id, name: id, revision: 1 }));
+  await expect(records.applyServerRecords('folder', folders)).rejects.toMatchObject({
+    code: 'storage-full',
+  });
+  expect(recordStore.listRecords('folder')).toHaveLength(1);
+
+  await records.applyServerRecords('folder', [{ id: 'first', revision: 2, deletedAt: '2027' }]);
+
+  expect(storage.rows.has(storedKey)).toBe(false);
+});
