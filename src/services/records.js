@@ -120,13 +120,13 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
   }
 
   /** Stores a page of records. Only a corrupt entry is replaced; other unreadable ones stay. */
-  function applyServerRecords(type, serverRecords) {
+  function applyServerRecords(type, serverRecords, options) {
     const recordsById = new Map(serverRecords.map((record) => [record.id, record]));
-    return recordStore.updateEntries(type, [...recordsById.keys()], (entry, id, readError) =>
+    const mergeRecord = (entry, id, readError) =>
       readError && readError.code !== 'storage-corrupt'
         ? entry
-        : mergeServerRecord(type, entry, recordsById.get(id), deviceId),
-    );
+        : mergeServerRecord(type, entry, recordsById.get(id), deviceId);
+    return recordStore.updateEntries(type, [...recordsById.keys()], mergeRecord, options);
   }
 
   return {

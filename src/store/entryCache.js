@@ -61,10 +61,29 @@ export function createEntryCache() {
     }));
   }
 
+  const countUnpublished = (type) =>
+    visibleRecords[type].size - state.getState().records[type].size;
+
+  /**
+   * Publishes added records once they double the type's count. Subscribers process a whole type on
+   * each change, so publishing every page of a long download would take quadratic time.
+   */
+  function publishIfDoubled(type) {
+    if (countUnpublished(type) >= state.getState().records[type].size) {
+      publishType(type);
+    }
+  }
+
+  function publishAdditions() {
+    STORED_TYPES.filter((type) => countUnpublished(type) > 0).forEach((type) => publishType(type));
+  }
+
   return {
     state,
     setEntry,
     publishType,
+    publishIfDoubled,
+    publishAdditions,
     isCached: (type, id) => entries[type].has(id),
     getEntry: (type, id) => entries[type].get(id) ?? null,
     getReadError: (type, id) => readErrors[type].get(id) ?? null,

@@ -36,6 +36,11 @@ function getUnappliedChanges(record, { deviceId, changes, fieldMutationIds = {} 
   return Object.fromEntries(Object.entries(changes).filter(isUnapplied));
 }
 
+/** `sequence` lets the device move its `listChanges` cursor past its own write. */
+function toResult({ record, sequence }) {
+  return { record, sequence };
+}
+
 /** Runs `applyMutation` in a transaction, unless the record already includes `mutation`. */
 function runMutation(type, mutation, { firestore, userId, nowMs }, applyMutation) {
   assertNotSystemFolder(type, mutation.id);
@@ -48,7 +53,7 @@ function runMutation(type, mutation, { firestore, userId, nowMs }, applyMutation
     ]);
     assertOwnProfileActive(profile, userId);
     if (storedEntry && isMutationApplied(storedEntry.record, mutation)) {
-      return { record: storedEntry.record };
+      return toResult(storedEntry);
     }
     const entry = storedEntry ?? { ...createEntry(address), record: createRecord(address, nowMs) };
     const mutationIds = { ...entry.record.mutationIds, [mutation.deviceId]: mutation.mutationId };
@@ -69,7 +74,7 @@ export function saveRecord(type, mutation, context) {
       return { record: entry.record, isConflict: true };
     }
     if (!isEntryLive(entry)) {
-      return { record: entry.record };
+      return toResult(entry);
     }
     const fields = replaceLoneSurrogates(applyChanges(type, entry.record, changes));
     if (isNew) {
@@ -85,12 +90,12 @@ export function saveRecord(type, mutation, context) {
         contentRevisions: { ...contentRevisions, [mutation.deviceId]: revision + 1 },
       }),
     };
-    const { record } = writeEntry(transaction, firestore, {
+    const writtenEntry = writeEntry(transaction, firestore, {
       profile,
       entry: { ...entry, record: changedRecord },
       addedRecordCount: isNew ? 1 : 0,
     });
-    return { record };
+    return toResult(writtenEntry);
   });
 }
 
@@ -105,7 +110,7 @@ export function deleteRecord(type, mutation, context) {
   return runMutation(type, mutation, context, async (state) => {
     const { transaction, profile, entry, mutationIds, isNew } = state;
     if (!isEntryLive(entry)) {
-      return { record: entry.record };
+      return toResult(entry);
     }
     const { id, revision } = entry.record;
     const releasedBytes = await releaseFiles(
@@ -113,7 +118,7 @@ export function deleteRecord(type, mutation, context) {
       context,
       listReferencedKeys(entry.record),
     );
-    const { record } = writeEntry(transaction, firestore, {
+    const writtenEntry = writeEntry(transaction, firestore, {
       profile,
       entry: {
         ...createEntry(entry),
@@ -123,6 +128,6 @@ export function deleteRecord(type, mutation, context) {
       addedRecordCount: isNew ? 0 : -1,
       addedFileBytes: -releasedBytes,
     });
-    return { record };
+    return toResult(writtenEntry);
   });
 }

@@ -18,7 +18,9 @@ export function createMediaStore({ api, crypto }) {
   /** Sends the chunks that the server lacks, and reports the fraction that it has. */
   async function put(file, fileKey, onProgress) {
     const chunkCount = Math.ceil(file.sizeBytes / FILE_CHUNK_BYTES);
-    const { receivedChunkIndexes } = await api.call('getUploadStatus', { fileKey });
+    // Asking about a single chunk takes as many calls as sending it again.
+    const { receivedChunkIndexes = [] } =
+      chunkCount > 1 ? await api.call('getUploadStatus', { fileKey }) : {};
     const missingIndexes = difference(range(chunkCount), receivedChunkIndexes);
     // Chunks go singly: the server records each in a transaction on the same document, and on a
     // slow connection parallel calls would all time out.

@@ -35,7 +35,7 @@ export function createChangePuller({ api, recordStore, records, clock }) {
     checkpoint = { cursor, completedAt };
   }
 
-  async function pullChanges() {
+  async function pullPages() {
     let page;
     do {
       page = await api.call('listChanges', { cursor: checkpoint.cursor });
@@ -44,11 +44,26 @@ export function createChangePuller({ api, recordStore, records, clock }) {
         await records.applyServerRecords(
           type,
           typeChanges.map((change) => change.record),
+          { defersAdditions: page.hasMore },
         );
       }
       await saveCheckpoint(page);
     } while (page.hasMore);
   }
 
-  return { loadCheckpoint, pullChanges };
+  /**
+   * Moves the cursor past this device's own write, whose record is stored, unless another write
+   * came first. The next pull then does not download that record again.
+   */
+  function skipOwnChange(sequence) {
+    if (sequence === checkpoint.cursor + 1) {
+      checkpoint = { ...checkpoint, cursor: sequence };
+    }
+  }
+
+  return {
+    loadCheckpoint,
+    pullChanges: () => pullPages().finally(recordStore.publishAdditions),
+    skipOwnChange,
+  };
 }

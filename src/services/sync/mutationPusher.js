@@ -7,7 +7,7 @@ const MAX_FAILURE_COUNT = 4;
 const SESSION_ERROR_CODES = new Set(['signed-out', 'account-deleted']);
 
 /** Sends the pending changes of every record type. */
-export function createMutationPusher(context) {
+export function createMutationPusher(context, { onWriteStored }) {
   const { api, recordStore, records, deviceId } = context;
 
   function isSendable(type, entry) {
@@ -56,6 +56,7 @@ export function createMutationPusher(context) {
       return;
     }
     await records.applyServerRecord(type, result.record);
+    onWriteStored(result.sequence);
   }
 
   /**

@@ -11,7 +11,7 @@ import { createMutationPusher } from './mutationPusher';
 export function createSync(context) {
   const { recordStore, records, network, clock, errorReporter } = context;
   const puller = createChangePuller(context);
-  const pusher = createMutationPusher(context);
+  const pusher = createMutationPusher(context, { onWriteStored: puller.skipOwnChange });
   const backoff = createBackoff(run);
   const store = createStore(() => ({
     status: 'idle',

@@ -180,3 +180,79 @@ describe('undoable deletion', () => {
     expect(account.recordStore.hasEntry('document', 'passport')).toBe(false);
   });
 });
+
+describe('redundant requests', () => {
+  const getLastCursor = ({ api }) => api.calls.at(-1).input.cursor;
+
+  it.each([
+    ['does not download its own write again', 2, 2],
+    ['still downloads a write that came before its own', 3, 1],
+  ])('%s', async (title, sequence, expectedCursor) => {
+    const account = await createSyncedAccount();
+    account.api.handlers.listChanges = ({ cursor }) => ({ changes: [], cursor, hasMore: false });
+    account.api.handlers.saveDocument = (input) => ({ ...acknowledgeMutation(input), sequence });
+    await account.records.saveRecord('document', 'passport', { title: 'Visa' });
+    await flushTimers();
+
+    await account.sync.run();
+
+    expect(getLastCursor(account)).toBe(expectedCursor);
+  });
+
+  it.each([
+    ['the background', ['inactive', 'background', 'inactive', 'active'], ['listChanges']],
+    ['a system overlay', ['inactive', 'active'], []],
+  ])('makes only the necessary calls on a return from %s', async (title, states, expectedNames) => {
+    const account = await createSyncedAccount();
+
+    states.forEach(account.appState.setState);
+    await flushTimers();
+
+    expect(listCallNames(account)).toEqual(expectedNames);
+  });
+});
+
+describe('a download of many pages', () => {
+  /** Serves one document a page, and returns the document counts that subscribers then see. */
+  async function pullPages(getPageRecord, pageCount) {
+    const account = await createSyncedAccount();
+    const publishedCounts = [];
+    account.recordStore.state.subscribe(({ records }) =>
+      publishedCounts.push(records.document.size),
+    );
+    account.api.handlers.listChanges = ({ cursor }) => ({
+      changes: [{ type: 'document', record: getPageRecord(cursor, account) }],
+      cursor: cursor + 1,
+      hasMore: cursor < pageCount,
+    });
+    await account.sync.run();
+    return publishedCounts;
+  }
+  const createDocument = (cursor) => ({ ...SERVER_DOCUMENT, id: `document-${cursor}` });
+
+  it('shows new records each time their count doubles, and at the end', async () => {
+    expect(await pullPages(createDocument, 10)).toEqual([2, 4, 8, 11]);
+  });
+
+  it('shows every stored record when a page fails', async () => {
+    const publishedCounts = await pullPages((cursor) => {
+      if (cursor === 6) {
+        throw new AppError('timeout', 'Injected failure');
+      }
+      return createDocument(cursor);
+    }, 10);
+
+    expect(publishedCounts).toEqual([2, 4, 6]);
+  });
+
+  it('shows a change to a visible record before the next page', async () => {
+    const shownTitles = [];
+
+    await pullPages((cursor, { recordStore }) => {
+      shownTitles.push(recordStore.getRecord('document', 'passport').title);
+      return { ...SERVER_DOCUMENT, revision: cursor + 1, title: `Page ${cursor}` };
+    }, 2);
+
+    expect(shownTitles).toEqual(['Passport', 'Page 1']);
+  });
+});
