@@ -13,6 +13,7 @@ import {
 import { AppError } from '../domain/errors';
 import { UNDO_TIMEOUT_MS, assertWithinLimit } from '../domain/limits';
 import { RECORD_TYPES } from '../domain/recordTypes';
+import { toTimestamp } from '../domain/time';
 
 // Covers a tap on Undo while the toast is fading out.
 const UNDO_GRACE_MS = 1000;
@@ -42,7 +43,7 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
    */
   async function saveRecord(type, id, changes, options = {}) {
     const { local, expectedFields = {}, isHeld = false } = options;
-    const updatedAt = new Date(clock.getNowMs()).toISOString();
+    const updatedAt = toTimestamp(clock.getNowMs());
     await recordStore.updateEntry(type, id, (storedEntry) => {
       if (storedEntry?.pending?.isDeletion) {
         throw new AppError('not-found', `The ${type} with id ${id} is deleted`);

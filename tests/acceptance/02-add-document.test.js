@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, getLocalDate } from '../../src/domain/time';
 import { getTheme } from '../../src/theme';
-import { chooseDate, choosePdf, listDocuments, pressControl } from '../support/documentSteps';
+import { chooseDate, choosePdf, listDocuments } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl } from '../support/screenSteps';
 
 test('a passport that expires in 20 days gets an amber badge and becomes ready', async () => {
   const app = await launchApp({ nowMs: Date.now() });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { chooseDate, choosePdf, listDocuments, pressControl } from '../support/documentSteps';
+import { chooseDate, choosePdf, listDocuments } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl } from '../support/screenSteps';
 
 const REMINDER_MS = Date.parse('2027-06-11T09:00+01:00');
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { addDays, getLocalDate } from '../../src/domain/time';
-import { chooseDate, choosePdf, listDocuments, pressControl } from '../support/documentSteps';
+import { chooseDate, choosePdf, listDocuments } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl } from '../support/screenSteps';
 
 test('a 7-day reminder for an expiry in 3 days shows a note and schedules nothing', async () => {
   const app = await launchApp({ url: '/document/form', nowMs: Date.now() });

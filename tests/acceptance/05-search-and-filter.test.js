@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl, saveDocuments } from '../support/documentSteps';
+import { saveDocuments } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl } from '../support/screenSteps';
 
 test('searching "trip" and filtering by visa leaves exactly one document', async () => {
   await launchApp({

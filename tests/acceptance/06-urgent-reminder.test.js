@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/time';
-import { pressControl, typeText } from '../support/documentSteps';
-import { addReminder, pickValue } from '../support/itemSteps';
+import { addReminder } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
+import { pickValue, pressControl, typeText } from '../support/screenSteps';
 
 test('an urgent reminder arrives with sound during quiet hours', async () => {
   const nowMs = Date.parse('2027-01-10T23:00Z');

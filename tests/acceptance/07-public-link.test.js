@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { addDocumentWithFile } from '../../dev/fakes/files/addDocumentWithFile';
 import { launchBrowser } from '../../scripts/chromium';
 import { capturePixels, getColor } from '../support/browser/pixels';
-import { pressControl } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { COLORS, createPdf, fillPage } from '../support/pdfFixtures';
+import { pressControl } from '../support/screenSteps';
 
 let browser;
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccountIdentity } from '../support/accounts';
 import { createTestDevice } from '../support/createTestDevice';
-import { pressControl, uploadDocument } from '../support/documentSteps';
+import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl } from '../support/screenSteps';
 
 test('a recipient with view permission can comment but not replace the file', async () => {
   const owner = createAccountIdentity({ displayName: 'Ana Owner' });

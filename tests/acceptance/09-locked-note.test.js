@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl, typeText } from '../support/screenSteps';
 
 async function enterPassword(password) {
   await typeText('Password', password);

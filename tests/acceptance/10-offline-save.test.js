@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressControl, typeText } from '../support/documentSteps';
-import { addReminder, pickValue } from '../support/itemSteps';
+import { addReminder } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
+import { pickValue, pressControl, typeText } from '../support/screenSteps';
 
 test('a task created in airplane mode is saved and its reminder is scheduled locally', async () => {
   const app = await launchApp({

@@ -5,13 +5,12 @@ import {
   chooseDate,
   choosePdf,
   listDocuments,
-  pressControl,
   saveDocuments,
-  typeText,
   uploadDocument,
 } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { buildDocumentFields, buildItemFields } from '../support/recordFields';
+import { pressControl, resumeApp, typeText } from '../support/screenSteps';
 
 const NOW_MS = Date.parse('2027-01-10T14:00:00Z');
 const PINNED_AT = '2027-01-01T00:00:00.000Z';
@@ -26,10 +25,6 @@ function launchWithDocuments(fieldList, options) {
       return saveDocuments(device, fieldList);
     },
   });
-}
-
-function resumeApp({ dependencies }) {
-  return act(async () => ['background', 'active'].forEach(dependencies.appState.setState));
 }
 
 describe('the list', () => {

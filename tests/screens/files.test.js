@@ -3,15 +3,10 @@ import { PDFDocument } from 'pdf-lib';
 import { createJpegBytes, createPdfBytes } from '../../dev/fakes/files/specimens';
 import { createAccountIdentity } from '../support/accounts';
 import { createTestDevice } from '../support/createTestDevice';
-import {
-  choosePdf,
-  listDocuments,
-  pressControl,
-  typeText,
-  uploadDocument,
-} from '../support/documentSteps';
+import { choosePdf, listDocuments, uploadDocument } from '../support/documentSteps';
 import { readFile } from '../support/files/readFile';
 import { launchApp } from '../support/launchApp';
+import { pressControl, typeText } from '../support/screenSteps';
 
 const FORM_URL = '/document/form';
 

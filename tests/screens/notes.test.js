@@ -1,10 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '../../src/domain/limits';
-import { pressControl, typeText } from '../support/documentSteps';
-import { runRowAction } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
 import { NOTE_PASSWORD, saveLockedNote } from '../support/notes';
 import { buildNoteFields } from '../support/recordFields';
+import { pressControl, runRowAction, typeText } from '../support/screenSteps';
 
 const SECRET_TEXT = 'Door 2741';
 

@@ -1,8 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { advanceTo, saveItem } from '../support/createReminderAccount';
-import { pressControl } from '../support/documentSteps';
-import { pickValue } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
+import { pickValue, pressControl, resumeApp } from '../support/screenSteps';
 
 const STATUS_PATH = '/settings/reminders';
 
@@ -18,11 +17,6 @@ function launchWithTask({ permission = 'granted', ...options }) {
     },
     ...options,
   });
-}
-
-async function resumeApp({ dependencies: { appState } }) {
-  await act(async () => appState.setState('background'));
-  await act(async () => appState.setState('active'));
 }
 
 describe('Reminder status', () => {

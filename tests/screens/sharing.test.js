@@ -2,21 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildUploadFromFile } from '../../dev/fakes/files/addDocumentWithFile';
 import { createPdfBytes } from '../../dev/fakes/files/specimens';
 import { createAccountIdentity } from '../support/accounts';
-import { createTestDevice } from '../support/createTestDevice';
-import {
-  choosePdf,
-  listDocuments,
-  pressControl,
-  saveDocuments,
-  typeText,
-  uploadDocument,
-} from '../support/documentSteps';
+import { createSignedInDevice } from '../support/createTestDevice';
+import { choosePdf, listDocuments, saveDocuments, uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { pressControl, typeText } from '../support/screenSteps';
 
-async function createSignedInDevice(displayName) {
-  const device = await createTestDevice({ account: createAccountIdentity({ displayName }) });
-  await device.signIn();
-  return device;
+function createUserDevice(displayName) {
+  return createSignedInDevice({ account: createAccountIdentity({ displayName }) });
 }
 
 describe('the owner', () => {
@@ -71,7 +63,7 @@ describe('the owner', () => {
   });
 
   test('changes a permission from the access list and then revokes it', async () => {
-    const { email } = (await createSignedInDevice('Ben Recipient')).account;
+    const { email } = (await createUserDevice('Ben Recipient')).account;
     await openShareSheet(async (device) => {
       const document = await uploadDocument(device);
       await device.getServices().sharing.grantAccess(document, { email, permission: 'view' });
@@ -102,7 +94,7 @@ describe('the owner', () => {
   });
 
   test('sees who replaced the file and restores their own', async () => {
-    const editor = await createSignedInDevice('Ben Editor');
+    const editor = await createUserDevice('Ben Editor');
     let original;
     const app = await openDetail(async (device) => {
       original = await uploadDocument(device);
@@ -146,7 +138,7 @@ describe('the owner', () => {
 describe('a recipient', () => {
   /** Opens the detail screen of a document that another account shared with `permission`. */
   async function openSharedDocument(permission) {
-    const owner = await createSignedInDevice('Ana Owner');
+    const owner = await createUserDevice('Ana Owner');
     const document = await uploadDocument(owner, { title: 'Family visa' });
     const app = await launchApp({
       url: '/shared',

@@ -4,16 +4,12 @@ import { getTheme } from '../../src/theme';
 import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { buildDocumentFields } from '../support/recordFields';
+import { pressControl } from '../support/screenSteps';
 
 jest.mock('expo-linking', () => {
   const linking = jest.requireActual('expo-linking');
   return { ...linking, addEventListener: jest.fn(linking.addEventListener) };
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 
@@ -28,7 +24,7 @@ describe('sign-in', () => {
     const app = await launchApp({ isSignedIn: false });
     app.dependencies.identityProvider.failNextRequest();
 
-    await pressButton('Continue with Google');
+    await pressControl('Continue with Google');
 
     expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/sign-in');
@@ -38,7 +34,7 @@ describe('sign-in', () => {
     const app = await launchApp({ isSignedIn: false });
     app.dependencies.identityProvider.setAccount(null);
 
-    await pressButton('Continue with Google');
+    await pressControl('Continue with Google');
 
     expect(
       await screen.findByRole('button', { name: 'Continue with Google', busy: false }),
@@ -60,9 +56,9 @@ describe('links', () => {
   it('resumes the launch link after sign-in, above the Documents tab', async () => {
     const app = await launchApp({ isSignedIn: false, url: '/settings/privacy' });
 
-    await pressButton('Continue with Google');
+    await pressControl('Continue with Google');
     await findHeading('Your data and privacy');
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -77,7 +73,7 @@ describe('links', () => {
       );
     });
 
-    await pressButton('Continue with Google');
+    await pressControl('Continue with Google');
 
     expect(await findHeading('Your data and privacy')).toBeOnTheScreen();
   });
@@ -85,7 +81,7 @@ describe('links', () => {
   it('goes back from an unknown link to the Documents tab', async () => {
     await launchApp({ url: '/unknown/route' });
 
-    await pressButton('Go back');
+    await pressControl('Go back');
 
     expect(await findHeading('Documents')).toBeOnTheScreen();
   });
@@ -101,7 +97,7 @@ describe('storage', () => {
     await screen.findByText('Your data didn’t load');
 
     keychain.setReadError(null);
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('My passport')).toBeOnTheScreen();
   });
@@ -122,7 +118,7 @@ describe('a rendering error', () => {
     await findHeading('Something went wrong');
     expect(dependencies.errorReporter.errors).toContain(error);
     isOnline.mockRestore();
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('My passport')).toBeOnTheScreen();
     consoleError.mockRestore();
@@ -142,14 +138,14 @@ describe('app lock', () => {
     expect(screen.queryByText('Your data and privacy', { includeHiddenElements: true })).toBeNull();
 
     app.dependencies.biometrics.queueResults('success');
-    await pressButton('Unlock');
+    await pressControl('Unlock');
 
     expect(await findHeading('Your data and privacy')).toBeOnTheScreen();
   });
 
   it('hides an open dialog until it is unlocked again', async () => {
     const { dependencies } = await launchApp({ url: '/settings', prepare: enableAppLock });
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
     act(() => dependencies.appState.setState('background'));
     expect(screen.queryByText('Sign out?')).toBeNull();
@@ -194,9 +190,9 @@ describe('settings', () => {
   it('warns about unsynced changes before signing out', async () => {
     await launchWithUnsyncedChange();
 
-    await pressButton('Sign out');
+    await pressControl('Sign out');
     expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
-    await pressButton('Sign out anyway');
+    await pressControl('Sign out anyway');
 
     expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
   });
@@ -214,8 +210,8 @@ describe('settings', () => {
     });
     await screen.findByRole('button', { name: 'Clear offline storage', disabled: false });
 
-    await pressButton('Clear offline storage');
-    await pressButton('Clear');
+    await pressControl('Clear offline storage');
+    await pressControl('Clear');
 
     await screen.findByRole('button', { name: 'Clear offline storage', disabled: true });
     const openings = documents.map(app.getServices().files.openFile);
@@ -225,7 +221,7 @@ describe('settings', () => {
 
   it('applies the chosen appearance', async () => {
     await launchApp({ url: '/settings' });
-    await pressButton(/^Appearance/);
+    await pressControl(/^Appearance/);
 
     await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
 
@@ -247,7 +243,7 @@ describe('settings', () => {
     act(() => app.setOnline(false));
     fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
 
-    await pressButton('Delete my account and data');
+    await pressControl('Delete my account and data');
 
     expect(await screen.findByText(/nothing was deleted/)).toBeOnTheScreen();
     expect(app.getServices().session.store.getState().status).toBe('signedIn');

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../src/domain/time';
-import { pressControl, typeText } from '../support/documentSteps';
-import { addReminder, pickValue, runRowAction } from '../support/itemSteps';
+import { addReminder } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
 import { buildDocumentFields, buildItemFields } from '../support/recordFields';
+import { pickValue, pressControl, runRowAction, typeText } from '../support/screenSteps';
 
 const NOW_MS = Date.parse('2027-01-10T14:10:00Z');
 const TIME_ZONE = 'Europe/London';
@@ -68,7 +68,7 @@ describe('the list', () => {
     await act(async () => finishWrite());
   });
 
-  test('a repeating task shows in Done, brings up its next occurrence and can be reopened', async () => {
+  test('a repeating task shows in Done, lists its next occurrence and can be reopened', async () => {
     await launchWithItems({ pack: { ...PACK, repeat: 'daily' } });
     await pressControl('Mark Pack done', 'checkbox');
     await pressControl(/^Upcoming/, 'tab');
@@ -163,7 +163,7 @@ describe('the form', () => {
     expect(app.getPathname()).toBe('/tasks');
   });
 
-  test('three reminders are the limit, and a passed one is pointed out', async () => {
+  test('three reminders are the limit, and a passed one shows a notice', async () => {
     await launchWithItems({ pack: PACK }, '/item/form?id=pack');
     await addReminder('5 minutes');
     await pressControl('Add reminder');

@@ -7,6 +7,7 @@ import { createTestDevice } from '../support/createTestDevice';
 import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
 import { createPdf } from '../support/pdfFixtures';
+import { pressControl } from '../support/screenSteps';
 
 const PDF_BYTES = createPdfBytes({ pageCount: 2, sizeBytes: 300_000 });
 const PINNED_DOCUMENTS = [
@@ -15,7 +16,6 @@ const PINNED_DOCUMENTS = [
 ];
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 
 function addDocument(device, fields, bytes = PDF_BYTES) {
   return addDocumentWithFile(device.getServices(), fields, { name: 'file.pdf', bytes });
@@ -63,8 +63,8 @@ test('starts the web view after the preview, then replaces the preview with the 
 
 test('keeps the rotation when turning the page', async () => {
   const viewer = await openRenderedViewer();
-  await pressButton('Rotate');
-  await pressButton('Next page');
+  await pressControl('Rotate');
+  await pressControl('Next page');
 
   expect(viewer.getPage().messages.at(-1)).toEqual({
     type: 'showPage',
@@ -78,25 +78,25 @@ test('keeps the rotation when turning the page', async () => {
 test('prompts for a password and shows an error for a wrong one (D7)', async () => {
   await openViewer({ bytes: createPdf([''], { password: FAKE_PDF_PASSWORD }) });
   fireEvent.changeText(await screen.findByLabelText('PDF password'), 'wrong');
-  await pressButton('Open');
+  await pressControl('Open');
   expect(await screen.findByText('Wrong password, try again')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('PDF password'), FAKE_PDF_PASSWORD);
-  await pressButton('Open');
+  await pressControl('Open');
   await waitForPage();
   expect(screen.queryByLabelText('PDF password')).toBeNull();
 });
 
 test('copies the document number', async () => {
   const viewer = await openViewer({ documents: [{ docNumber: 'XS2047719' }] });
-  await pressButton('Copy document number');
+  await pressControl('Copy document number');
 
   expect(viewer.clipboard.copiedTexts).toEqual(['XS2047719']);
 });
 
-test('hands the file to the system share sheet', async () => {
+test('passes the file to the system share sheet', async () => {
   const viewer = await openViewer();
-  await pressButton('Share file');
+  await pressControl('Share file');
 
   await waitFor(() => expect(viewer.systemShare.sharedFiles).toHaveLength(1));
 });
@@ -108,7 +108,7 @@ test('boosts the screen only while it is open and the app is active', async () =
     await act(async () => appState.setState(state));
     boostStates.push(screenControls.isBoosted());
   }
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect([...boostStates, screenControls.isBoosted()]).toEqual([true, false, true, false]);
 });
@@ -118,7 +118,7 @@ test('shows the next pinned document on a swipe and on a press of the pager', as
   await act(() => viewer.getPage().send(PAGE_MESSAGES.swiped, { direction: 'left' }));
   expect(screen.getByRole('heading', { name: 'Boarding pass' })).toBeOnTheScreen();
 
-  await pressButton('Pinned document 2 of 2. Show Passport');
+  await pressControl('Pinned document 2 of 2. Show Passport');
   expect(screen.getByRole('heading', { name: 'Passport' })).toBeOnTheScreen();
 });
 
@@ -129,7 +129,7 @@ test('keeps the preview and recovers on Retry when the web view process ends', a
   expect(screen.getByLabelText('Preview of Passport')).toBeOnTheScreen();
   expect(viewer.getPage()).toBeNull();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
   await waitForPage();
 });
 

@@ -1,29 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDocumentWithFile } from '../../dev/fakes/files/addDocumentWithFile';
 import { createPdfBytes } from '../../dev/fakes/files/specimens';
 import { buildDocumentFields } from './recordFields';
-
-/** Presses the control with the accessible `name`, once it is there. */
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
-export async function typeText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
+import { pickValue, pressControl } from './screenSteps';
 
 /** Sets the date field `label`, in the iOS sheet or the Android dialog. */
 export async function chooseDate(label, date) {
-  await pressControl(new RegExp(`^${label},`));
-  const picker = await screen.findByTestId('date-time-picker');
-  await act(async () => fireEvent(picker, 'change', date));
-  if (screen.queryByTestId('date-time-picker')) {
-    await pressControl('Done');
-  }
+  await pickValue(new RegExp(`^${label},`), date);
 }
 
 /** Picks a generated PDF called `name` in the file field and resolves with its bytes. */

@@ -1,3 +1,5 @@
+import { parseFileKey } from '../../../src/domain/documentFile';
+
 // The Firestore layout. Ids contain no underscore, so ids joined by one are unambiguous.
 
 export function getProfileRef(firestore, userId) {
@@ -23,11 +25,6 @@ export function getDocumentRef(firestore, { ownerId, documentId }) {
 
 export function getRateLimitsRef(firestore, userId) {
   return getProfileRef(firestore, userId).collection('rateLimits');
-}
-
-export function parseFileKey(fileKey) {
-  const [ownerId, documentId, fileId] = fileKey.split('/');
-  return { ownerId, documentId, fileId };
 }
 
 export function getFilesRef(firestore, ownerId) {

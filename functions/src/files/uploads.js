@@ -1,10 +1,10 @@
 import range from 'lodash/range';
+import { parseFileKey } from '../../../src/domain/documentFile';
 import { AppError } from '../../../src/domain/errors';
 import { FILE_CHUNK_BYTES, assertWithinLimit } from '../../../src/domain/limits';
-import { DAY_MS } from '../../../src/domain/time';
-import { getFileRef, getProfileRef, parseFileKey } from '../common/references';
+import { DAY_MS, toTimestamp } from '../../../src/domain/time';
+import { getFileRef, getProfileRef } from '../common/references';
 import { FORMAT_VERSION, readOne } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { createToken } from '../common/tokens';
 import { requireAccess } from '../sharing/access';
 import { writeChunk } from './chunkStore';

@@ -1,17 +1,17 @@
 import { AppError } from '../../../src/domain/errors';
+import { isSystemFolderId } from '../../../src/domain/folders';
 import { assertWithinLimit } from '../../../src/domain/limits';
 import { hasNoteConflict } from '../../../src/domain/noteConflict';
 import { applyChanges, hasAtomicChange, RECORD_TYPES } from '../../../src/domain/recordTypes';
-import { SYSTEM_FOLDERS } from '../../../src/domain/schemas/folder';
+import { toTimestamp } from '../../../src/domain/time';
 import { assertOwnProfileActive } from '../account/profiles';
 import { getProfileRef, getRecordRef } from '../common/references';
 import { readAll, replaceLoneSurrogates } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { listReferencedKeys, releaseFiles } from '../files/storedFiles';
 import { createEntry, createRecord, isEntryLive, writeEntry } from './entries';
 
 function assertNotSystemFolder(type, id) {
-  if (type === 'folder' && SYSTEM_FOLDERS.some((folder) => folder.id === id)) {
+  if (type === 'folder' && isSystemFolderId(id)) {
     throw new AppError('permission-denied', `The system folder "${id}" cannot be changed`);
   }
 }

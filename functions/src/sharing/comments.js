@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import { AppError } from '../../../src/domain/errors';
 import { assertWithinLimit } from '../../../src/domain/limits';
+import { toTimestamp } from '../../../src/domain/time';
 import { getCommentRef, getDocumentRef, queryByDocument } from '../common/references';
 import {
   FORMAT_VERSION,
@@ -8,7 +9,6 @@ import {
   readOne,
   replaceLoneSurrogates,
 } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { requireAccess } from './access';
 import { countAttempt } from './rateLimits';
 

@@ -1,11 +1,11 @@
 import pick from 'lodash/pick';
 import { AppError } from '../../../src/domain/errors';
 import { assertWithinLimit } from '../../../src/domain/limits';
+import { toTimestamp } from '../../../src/domain/time';
 import { findAuthUser } from '../account/authUsers';
 import { isProfileActive } from '../account/profiles';
 import { getGrantRef, getProfileRef, queryByDocument } from '../common/references';
 import { FORMAT_VERSION, readAll, readOne } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { isGrantActive, requireAccess, requireShareableDocument } from './access';
 import { countAttempt } from './rateLimits';
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { assertWithinLimit } from '../../../src/domain/limits';
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS, toTimestamp } from '../../../src/domain/time';
 import {
   getDocumentRef,
   getProfileRef,
@@ -8,7 +8,6 @@ import {
   queryByDocument,
 } from '../common/references';
 import { FORMAT_VERSION, parseSnapshot, readAll, readOne } from '../common/storedFormat';
-import { toTimestamp } from '../common/timestamps';
 import { createToken, isToken } from '../common/tokens';
 import { readFileSummary, toFileSummary } from '../files/storedFiles';
 import { isDocumentAvailable, requireAccess, requireShareableDocument } from './access';

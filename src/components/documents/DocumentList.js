@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +8,12 @@ import { useServices } from '../../hooks/useServices';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import Fab from '../common/Fab';
+import VirtualList from '../common/VirtualList';
 import DocumentActionSheet from './DocumentActionSheet';
 import DocumentListHeader from './DocumentListHeader';
 import DocumentListPlaceholder from './DocumentListPlaceholder';
 import DocumentRow from './DocumentRow';
 import FolderSheet from './FolderSheet';
-
-// By default FlashList keeps the visible rows in place, which would hide rows inserted above them.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 export default function DocumentList({ documents, folderNames, search }) {
   const { t } = useTranslation();
@@ -53,15 +50,12 @@ export default function DocumentList({ documents, folderNames, search }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="document-list"
         data={results}
         renderItem={renderRow}
         keyExtractor={(document) => document.id}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <DocumentListHeader

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getViewerPath } from '../../domain/appLinks';
 import { formatTags } from '../../domain/tags';
 import { sizes, spacing } from '../../theme';
 import Icon from '../common/Icon';
@@ -14,7 +15,7 @@ import ExpiryBadge from './ExpiryBadge';
 export default function DocumentSummary({ document }) {
   const { t } = useTranslation();
   const tagsText = formatTags(document.tags ?? []);
-  const openViewer = () => router.navigate(`/document/viewer?id=${document.id}`);
+  const openViewer = () => router.navigate(getViewerPath(document.id));
 
   return (
     <View style={styles.summary}>

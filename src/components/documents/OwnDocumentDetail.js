@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import OwnerComments from '../sharing/OwnerComments';
@@ -12,8 +12,8 @@ import ShareSheet from '../sharing/ShareSheet';
 import ShareStatusRow from '../sharing/ShareStatusRow';
 import DeleteDocumentDialog from './DeleteDocumentDialog';
 import DocumentDetailScreen from './DocumentDetailScreen';
+import ExpiryReminderRow from './ExpiryReminderRow';
 import LinkedItems from './LinkedItems';
-import ReminderRow from './ReminderRow';
 
 export default function OwnDocumentDetail({ document }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export default function OwnDocumentDetail({ document }) {
       }
     >
       <Card>
-        <ReminderRow document={document} onPress={openForm} />
+        <ExpiryReminderRow document={document} onPress={openForm} />
         <ShareStatusRow document={document} onPress={() => setIsSharing(true)} />
       </Card>
       <OwnerComments document={document} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getPinnedAt } from '../../domain/documentList';
-import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
 import { useTogglePin } from '../../hooks/documents/useTogglePin';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { getViewerPath } from '../../domain/appLinks';
 import { removeSeparators } from '../../domain/searchText';
 import { countDaysBetween } from '../../domain/time';
 import { useExpiryLabel } from '../../hooks/documents/useExpiryLabel';
@@ -46,7 +47,7 @@ function PinnedCard({ document, onShowActions }) {
   return (
     <Touchable
       accessibilityHint={t('documents.pinned.hint')}
-      onPress={() => router.navigate(`/document/viewer?id=${document.id}`)}
+      onPress={() => router.navigate(getViewerPath(document.id))}
       onLongPress={() => onShowActions(document)}
     >
       <GradientCard

@@ -3,6 +3,7 @@ import throttle from 'lodash/throttle';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAgendaEntry } from '../../domain/agenda';
+import { getViewerPath } from '../../domain/appLinks';
 import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,7 +20,6 @@ import EventTimesCard from './EventTimesCard';
 import ItemRemindersCard from './ItemRemindersCard';
 import ItemSummary from './ItemSummary';
 import LinkedDocumentCard from './LinkedDocumentCard';
-import { openDocumentViewer } from './openDocumentViewer';
 
 // After a tap the same button completes the next occurrence, or reopens the task.
 const DOUBLE_TAP_TIMEOUT_MS = 500;
@@ -66,7 +66,7 @@ export default function ItemDetail({ item, onDelete }) {
       {!isTask && document && (
         <Button
           label={t('tasks.detail.openDocument')}
-          onPress={() => openDocumentViewer(document)}
+          onPress={() => router.navigate(getViewerPath(document.id))}
         />
       )}
     </>
@@ -91,7 +91,7 @@ export default function ItemDetail({ item, onDelete }) {
           item={item}
           occurrence={status === 'open' || status === 'overdue' ? occurrence : null}
           aria-label={t('tasks.openDocument', { title: document.title })}
-          onPress={() => openDocumentViewer(document)}
+          onPress={() => router.navigate(getViewerPath(document.id))}
         />
       )}
       {item.description !== '' && (

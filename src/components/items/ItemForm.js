@@ -33,19 +33,19 @@ export default function ItemForm({ item, initialKind }) {
   const [hasExtraFields, setHasExtraFields] = useState(
     draft.description !== '' || draft.tags.length > 0,
   );
-  const byKind = { context: draft.kind };
+  const kindContext = { context: draft.kind };
   const kindOptions = ITEM_KINDS.map((value) => ({
     value,
     label: t(`tasks.kinds.${value}`),
     icon: KIND_ICONS[value],
   }));
 
-  async function save(values) {
+  async function saveItem(values) {
     try {
       if (await saveDraft(values)) {
         allowLeaving();
         goBack();
-        showToast(t('tasks.toasts.saved', byKind));
+        showToast(t('tasks.toasts.saved', kindContext));
       }
     } catch (error) {
       showErrorToast(error);
@@ -62,13 +62,13 @@ export default function ItemForm({ item, initialKind }) {
   return (
     <FormScreen
       header={
-        <StackHeader isModal title={t(isNew ? 'tasks.form.add' : 'tasks.form.edit', byKind)} />
+        <StackHeader isModal title={t(isNew ? 'tasks.form.add' : 'tasks.form.edit', kindContext)} />
       }
       footer={
         <Button
-          label={t('tasks.form.save', byKind)}
+          label={t('tasks.form.save', kindContext)}
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(save, showErrors)}
+          onPress={form.handleSubmit(saveItem, showErrors)}
         />
       }
     >
@@ -83,7 +83,7 @@ export default function ItemForm({ item, initialKind }) {
         name="title"
         label={t('tasks.form.title')}
         hint={t('common.required')}
-        placeholder={t('tasks.form.titlePlaceholder', byKind)}
+        placeholder={t('tasks.form.titlePlaceholder', kindContext)}
         autoFocus={isNew}
         autoCapitalize="sentences"
         returnKeyType="done"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import GradientCard from '../common/GradientCard';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsRowStacked } from '../../hooks/documents/useIsRowStacked';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { sizes, spacing } from '../../theme';
 import Badge from '../common/Badge';
 import BadgeRow from '../common/BadgeRow';

@@ -11,8 +11,8 @@ import { getStageMessage } from './getStageMessage';
 import OpeningIndicator from './OpeningIndicator';
 import PageControl from './PageControl';
 import PasswordForm from './PasswordForm';
-import PreviewImage from './PreviewImage';
 import StageMessage from './StageMessage';
+import StagePreview from './StagePreview';
 import SwipeArea from './SwipeArea';
 import ZoomablePreview from './ZoomablePreview';
 
@@ -41,7 +41,7 @@ export default function FileView({ document, onSwipe }) {
 
   const coverStyle = [StyleSheet.absoluteFill, { backgroundColor: colors.viewerBackground }];
   const previewImage = isPreviewVisible && (
-    <PreviewImage uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
+    <StagePreview uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
   );
 
   function renderCover() {

@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
 import { useRef, useState } from 'react';
-import { AppError } from '../../domain/errors';
 import {
   APP_MESSAGES,
   PAGE_MESSAGES,
   encodeChunkMessage,
   encodeMessage,
 } from '../../domain/viewerProtocol';
+import { reportUnexpectedError } from '../../services/errorReporting';
 import { useServices } from '../useServices';
 
 const INITIAL_STATE = {
@@ -60,7 +60,7 @@ export function useViewerPage({ openFile, onSwipe }) {
     );
   }
 
-  // A reply that Retry has overtaken must not reach the new web view.
+  // A reply that started before Retry must not reach the new web view.
   async function replyWith(createReply) {
     const opening = openingRef.current;
     const reply = await createReply(await opening);
@@ -84,7 +84,7 @@ export function useViewerPage({ openFile, onSwipe }) {
       const message = JSON.parse(text);
       await messageHandlers[message.type](message);
     } catch (error) {
-      if (!(error instanceof AppError)) errorReporter.report(error);
+      reportUnexpectedError(errorReporter, error);
       setState({ ...INITIAL_STATE, status: 'unreadable', error });
     }
   }

@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
+import { getViewerPath } from '../../domain/appLinks';
 import { listPinnedDocuments } from '../../domain/documentList';
 import { maskDocumentNumber } from '../../domain/documentNumber';
+import { subscribeToChanges } from '../subscribeToChanges';
 
 // Both launchers show four shortcuts at most.
 const MAX_SHORTCUT_COUNT = 4;
@@ -9,7 +11,7 @@ function createShortcut(document) {
   return {
     id: document.id,
     title: maskDocumentNumber(document.title, document.docNumber),
-    href: `/document/viewer?id=${document.id}`,
+    href: getViewerPath(document.id),
   };
 }
 
@@ -22,9 +24,7 @@ export function createPinnedShortcuts({ recordStore, shortcuts, errorReporter })
     if (!recordStore.state.getState().isLoaded) {
       return;
     }
-    const documents = ['document', 'sharedDocument'].flatMap((type) =>
-      recordStore.listRecords(type),
-    );
+    const documents = recordStore.listAllDocuments();
     const items = listPinnedDocuments(documents).slice(0, MAX_SHORTCUT_COUNT).map(createShortcut);
     if (isEqual(items, publishedItems)) {
       return;
@@ -38,19 +38,13 @@ export function createPinnedShortcuts({ recordStore, shortcuts, errorReporter })
     }
   }
 
-  function handleStateChange(state, previousState) {
-    if (
-      state.isLoaded !== previousState.isLoaded ||
-      state.records.document !== previousState.records.document ||
-      state.records.sharedDocument !== previousState.records.sharedDocument
-    ) {
-      publishShortcuts();
-    }
-  }
-
   return {
     start() {
-      unsubscribe = recordStore.state.subscribe(handleStateChange);
+      unsubscribe = subscribeToChanges(
+        recordStore.state,
+        ({ isLoaded, records }) => [isLoaded, records.document, records.sharedDocument],
+        publishShortcuts,
+      );
       publishShortcuts();
     },
     stop() {

@@ -35,7 +35,5 @@ export function registerBackgroundTasks({ backgroundTasks, session, errorReporte
     });
   }
 
-  backgroundTasks
-    .register({ runSync, handleResponse })
-    .catch((error) => errorReporter.report(error));
+  backgroundTasks.register({ runSync, handleResponse }).catch(errorReporter.report);
 }

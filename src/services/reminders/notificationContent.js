@@ -10,6 +10,7 @@ import {
   getTimePart,
   getUtcOffsetMs,
 } from '../../domain/time';
+import { getTimeZoneCity } from '../../domain/timeZoneSearch';
 import { i18n } from '../../i18n';
 import { createFormat } from '../../i18n/format';
 
@@ -17,7 +18,7 @@ export const TEST_NOTIFICATION_ID = 'test';
 
 const CHANNELS = ['gentle', 'quiet', 'urgent'];
 
-const translate = (key, values) => i18n.t(`reminders.notification.${key}`, values);
+const getNotificationText = (key, values) => i18n.t(`reminders.notification.${key}`, values);
 
 /** Returns the texts of the system's channel settings and action buttons. */
 export function getConfigurationTexts() {
@@ -33,7 +34,10 @@ export function getConfigurationTexts() {
       ]),
     ),
     actionLabels: Object.fromEntries(
-      actions.map((action) => [action, translate(`actions.${action}`, { count: SNOOZE_MINUTES })]),
+      actions.map((action) => [
+        action,
+        getNotificationText(`actions.${action}`, { count: SNOOZE_MINUTES }),
+      ]),
     ),
   };
 }
@@ -58,7 +62,7 @@ function createFormatAt(fireAt, timeZone, formatSettings) {
 function getDateBody(subject, { fireAt, occurrence }, { timeZone, formatSettings }) {
   const { currentDate, format } = createFormatAt(fireAt, timeZone, formatSettings);
   const dayCount = countDaysBetween(currentDate, occurrence);
-  return translate(`${subject}.${getDayRelation(dayCount)}`, {
+  return getNotificationText(`${subject}.${getDayRelation(dayCount)}`, {
     count: dayCount,
     date: format.formatDate(occurrence),
   });
@@ -70,12 +74,12 @@ function getTimedBody(item, { fireAt, occurrence }, { timeZone, formatSettings }
   const startMs = getItemReminderMs(item, occurrence, 0, timeZone);
   const leadMinutes = Math.round((startMs - fireAt) / MINUTE_MS);
   const dateTime = format.formatDateTime(occurrence);
-  const city = itemZone.split('/').pop().replace(/_/g, ' ');
+  const city = getTimeZoneCity(itemZone);
   const isDeviceTime = getUtcOffsetMs(startMs, itemZone) === getUtcOffsetMs(startMs, timeZone);
   const relation = ['past', 'now', 'future'][Math.sign(leadMinutes) + 1];
-  return translate(`${item.kind}.${relation}`, {
+  return getNotificationText(`${item.kind}.${relation}`, {
     duration: format.formatDuration(Math.abs(leadMinutes)),
-    time: isDeviceTime ? dateTime : translate('zonedTime', { dateTime, city }),
+    time: isDeviceTime ? dateTime : getNotificationText('zonedTime', { dateTime, city }),
   });
 }
 
@@ -103,7 +107,10 @@ function getContent(entry, context) {
       category: 'document',
     };
   }
-  return { title: translate(`${entry.kind}.title`), body: translate(`${entry.kind}.body`) };
+  return {
+    title: getNotificationText(`${entry.kind}.title`),
+    body: getNotificationText(`${entry.kind}.body`),
+  };
 }
 
 /**

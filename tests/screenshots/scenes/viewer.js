@@ -1,3 +1,4 @@
+import { getViewerPath } from '../../../src/domain/appLinks';
 import {
   submitDocumentForm,
   submitPdfPassword,
@@ -6,7 +7,6 @@ import {
 import { createPdf, drawLatinText } from '../../support/pdfFixtures';
 import { clickControl, editDocument } from '../documentSceneSteps';
 
-const getViewerPath = (id) => `/document/viewer?id=${id}`;
 const PASSPORT_PATH = getViewerPath('passport');
 // Neither pinned nor linked to an item, so the sample phone has not downloaded it.
 const REMOTE_DOCUMENT_PATH = getViewerPath('tax-card');

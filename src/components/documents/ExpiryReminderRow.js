@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../common/ListRow';
 
 /** When the expiry reminder of `document` fires, or why none will. */
-export default function ReminderRow({ document, onPress }) {
+export default function ExpiryReminderRow({ document, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const reminder = useDocumentReminder(document);

@@ -1,4 +1,4 @@
-import { useScaledWidth } from '../useScaledWidth';
+import { useScaledWidth } from './useScaledWidth';
 
 const MIN_SINGLE_LINE_WIDTH = 340;
 

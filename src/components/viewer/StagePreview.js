@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { STAGE_PADDING } from '../../domain/viewerProtocol';
 
-export default function PreviewImage({ uri, title, onSettled }) {
+export default function StagePreview({ uri, title, onSettled }) {
   const { t } = useTranslation();
 
   return (
