@@ -56,8 +56,8 @@ export default function NotesScreen() {
 
 const styles = StyleSheet.create({
   filters: {
-    gap: spacing.sm,
+    gap: spacing.sectionGap,
     paddingHorizontal: spacing.screenGutter,
-    paddingVertical: spacing.xs,
+    paddingBottom: spacing.sectionGap,
   },
 });

@@ -40,7 +40,7 @@ export default function TasksScreen() {
   return (
     <Screen>
       <TabHeader title={t('tasks.title')}>
-        <Text color="textSecondary">
+        <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
           {format.formatCompactDate(currentDate, { hasWeekday: true })}
         </Text>
         <ReminderStatusButton />

@@ -43,6 +43,7 @@ body {
 }
 
 main {
+  container-type: inline-size;
   display: flex;
   flex: 1;
   flex-direction: column;

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { openImage } from '../rendering/imageSource';
 import { createStage } from '../rendering/stage';
-import { getElement, showPanel } from './elements';
+import { fitViewerToPage, getElement, showPanel } from './elements';
 import { createLinkFile, loadResource } from './link';
 import { requestPassword } from './password';
 
@@ -20,7 +20,8 @@ export async function displayFile(details, onError) {
   const view = { pageNumber: 1, rotation: 0 };
 
   const stage = createStage(getElement('stage'), source, {
-    onRendered(pageNumber) {
+    onRendered(pageNumber, layout) {
+      fitViewerToPage(layout);
       getElement('preview')?.remove();
       showPanel(null);
       getElement('page-label').textContent = `Page ${pageNumber} of ${pageCount}`;

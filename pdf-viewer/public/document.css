@@ -46,6 +46,11 @@
   box-shadow: 0 1px 2px rgb(0 0 0 / 5%);
 }
 
+/* No taller than the page and the toolbar need, unless a form or an error is showing. */
+.viewer:not(:has(#password-panel:not([hidden]), #error-panel:not([hidden]))) {
+  max-height: max(260px, (100cqw - 24px) / var(--page-aspect-ratio) + 70px);
+}
+
 .viewport {
   position: relative;
   display: grid;

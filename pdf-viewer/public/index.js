@@ -1,5 +1,5 @@
 import { showDetails } from './details';
-import { getElement, showPanel } from './elements';
+import { fitViewerToPage, getElement, showPanel } from './elements';
 import { fetchDetails, getLinkUrl } from './link';
 
 function handleError(error) {
@@ -13,6 +13,7 @@ function showPreview() {
   return new Promise((resolve) => {
     const image = Object.assign(new Image(), { id: 'preview', alt: 'Preview of the first page' });
     image.onload = () => {
+      fitViewerToPage(image);
       getElement('stage').before(image);
       showPanel(null);
       resolve();

@@ -47,7 +47,7 @@ export function createStage(element, source, { onRendered, onSwipe, onError }) {
     view = nextView;
     gestures.resetZoom(layout);
     canvas.dataset.pageNumber = pageNumber;
-    onRendered(pageNumber);
+    onRendered(pageNumber, layout);
     // Screen readers announce a canvas's fallback content. A failure must not hide the page.
     page.readText().then((text) => canvas.append(text), reportError);
   }

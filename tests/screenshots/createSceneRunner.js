@@ -8,20 +8,29 @@ import { toEpochMs } from '../../src/domain/time';
 import { createAccountIdentity } from '../support/accounts';
 import { captureDeviceSnapshot, restoreDeviceSnapshot } from '../support/browser/deviceSnapshot';
 import { openApp } from '../support/browser/openApp';
+import { backdateNotes } from './backdateNotes';
 import { createSettleWaiter } from './waitUntilSettled';
 
 const SNAPSHOT_PATH = '.cache/sample-device.json';
+const SAMPLE_PINNED_COUNT = 3;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 const SCENE_TIME = '14:10';
 const READ_CALL_PATTERN = /\/functions\/(list|get|download|createProfile|registerPushToken|s\/)/;
 const FIRST_SYNC_SETTLING = { quietPeriodMs: 1000, timeoutMs: 30_000 };
 
 const isWriteCall = (url) => url.includes('/functions/') && !READ_CALL_PATTERN.test(url);
 
+async function waitForSampleFiles({ page, waitUntilSettled }) {
+  const lastPinnedLabel = page.getByText('Offline', { exact: true }).nth(SAMPLE_PINNED_COUNT - 1);
+  await lastPinnedLabel.waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await waitUntilSettled(FIRST_SYNC_SETTLING);
+}
+
 /** Returns `openScene(scene)`, which resolves with an app in the state that `scene` describes. */
 export function createSceneRunner(browser, contextOptions) {
   const getSharedSample = once(() => seedSampleData());
 
-  async function openDevice({ sample, snapshot, ...options }) {
+  async function openDevice({ sample, snapshot, prepareRoutes, ...options }) {
     let waitUntilSettled;
     const app = await openApp(browser, {
       ...contextOptions,
@@ -31,6 +40,7 @@ export function createSceneRunner(browser, contextOptions) {
         if (snapshot) {
           await restoreDeviceSnapshot(page, snapshot);
         }
+        await prepareRoutes?.(page);
         const isHeld = (url) => Boolean(snapshot) && isWriteCall(url);
         waitUntilSettled = createSettleWaiter(page, (request) => isHeld(request.url()));
         // A copy of the shared sample gets no answer to its writes, so no other scene sees them.
@@ -58,7 +68,12 @@ export function createSceneRunner(browser, contextOptions) {
     if (cachedSnapshot.includes(sample.alex.userId)) {
       return cachedSnapshot;
     }
-    const app = await openSyncedDevice({ sample, account: TEST_ACCOUNTS.alex });
+    const app = await openSyncedDevice({
+      sample,
+      account: TEST_ACCOUNTS.alex,
+      prepareRoutes: (page) => backdateNotes(page, sample.today),
+    });
+    await waitForSampleFiles(app);
     const snapshot = await captureDeviceSnapshot(app.page);
     await app.close();
     fs.writeFileSync(SNAPSHOT_PATH, snapshot);

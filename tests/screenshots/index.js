@@ -1,7 +1,8 @@
 // Usage: npm run screenshots -- [pattern] [--sheet] [--light]
 // `pattern` is a regular expression for scene or area names, `--sheet` adds contact sheets and
 // `--light` omits the dark theme. With VALISE_WEB_URL and the emulator variables set, the servers
-// at those addresses are used.
+// at those addresses are used. A scene with `hasSmallVariant` is also captured at 320x568 and with
+// text at 200%.
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 import { launchBrowser } from '../../scripts/chromium';
@@ -9,28 +10,37 @@ import { PHONE_SCREEN, SMALL_PHONE_SCREEN } from '../support/browser/openApp';
 import { startServers } from '../support/browser/startServers';
 import { writeContactSheets } from './contactSheet';
 import { createSceneRunner } from './createSceneRunner';
+import { emulateFontScale } from './emulateFontScale';
 import { loadScenes } from './loadScenes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SCALE = 2;
 const CONCURRENT_SCENE_COUNT = 2;
+const LARGE_FONT_SCALE = 2;
+const VARIANT_SETTLING = { quietPeriodMs: 200, timeoutMs: 1500 };
 
 async function captureScene(openScene, scene, colorSchemes) {
   const app = await openScene(scene);
-  const screens = {
-    '': PHONE_SCREEN,
-    ...(scene.hasSmallVariant && { '-small': SMALL_PHONE_SCREEN }),
-  };
   const paths = [];
-  for (const [suffix, screen] of Object.entries(screens)) {
-    await app.setScreen(screen);
-    for (const colorScheme of colorSchemes) {
+
+  async function captureVariant(suffix, variantColorSchemes) {
+    for (const colorScheme of variantColorSchemes) {
       await app.page.emulateMedia({ colorScheme });
-      await app.waitUntilSettled({ quietPeriodMs: 200, timeoutMs: 1500 });
+      await app.waitUntilSettled(VARIANT_SETTLING);
       const path = `${OUTPUT_DIRECTORY}/${scene.name}${suffix}-${colorScheme}.png`;
       await app.page.screenshot({ path });
       paths.push(path);
     }
+  }
+
+  await captureVariant('', colorSchemes);
+  if (scene.hasSmallVariant) {
+    await app.setScreen(SMALL_PHONE_SCREEN);
+    await captureVariant('-small', colorSchemes);
+    await app.setScreen(PHONE_SCREEN);
+    await app.waitUntilSettled(VARIANT_SETTLING);
+    await emulateFontScale(app.page, LARGE_FONT_SCALE);
+    await captureVariant('-large-text', ['light']);
   }
   console.log([scene.name, ...app.errors].join('\n  '));
   await app.close();

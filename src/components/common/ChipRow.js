@@ -1,9 +1,12 @@
 import xor from 'lodash/xor';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useScrollToSelection } from '../../hooks/useScrollToSelection';
 import { spacing } from '../../theme';
 import Chip, { CHIP_TARGET_PADDING } from './Chip';
 import ChipScroller from './ChipScroller';
+
+const MIN_EQUAL_COLUMNS_WIDTH = 385;
 
 /** A choice among `options`: one scrolling row, or a grid of `columns`. */
 export default function ChipRow({
@@ -18,8 +21,9 @@ export default function ChipRow({
   children,
 }) {
   const { scrollRef, trackLayout } = useScrollToSelection(value);
-  // The minimum width lets exactly `columns` chips fit; one with a longer label keeps its natural width.
-  const columnStyle = columns && { flexGrow: 1, minWidth: `${100 / columns - 3}%` };
+  // Exactly `columns` chips fit. Where a label may not fit its column, the chip grows instead.
+  const widthProperty = useIsNarrow(MIN_EQUAL_COLUMNS_WIDTH) ? 'minWidth' : 'flexBasis';
+  const columnStyle = columns && { flexGrow: 1, [widthProperty]: `${100 / columns - 3}%` };
   const chips = options.map(({ value: optionValue, ...chipProps }) => (
     <Chip
       key={String(optionValue)}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../theme';
 import Divider from './Divider';
 import Icon from './Icon';
@@ -33,6 +34,8 @@ export default function ListRow({
   ...touchableProps
 }) {
   const isPressable = Boolean(touchableProps.onPress || touchableProps.onLongPress);
+  const isStacked = useIsNarrow(MIN_TWO_COLUMN_WIDTH);
+  const hasValue = value !== undefined;
   const Container = isPressable ? Touchable : View;
   const tile =
     leading ??
@@ -40,13 +43,14 @@ export default function ListRow({
   return (
     <View>
       {hasDivider && <Divider inset={getDividerInset(Boolean(tile), isLarge)} />}
-      <View style={styles.row}>
+      <View style={[styles.row, isStacked && styles.wrapping]}>
         <Container
           {...(isPressable && { feedback: 'highlight', ...touchableProps })}
           style={[
             styles.content,
             isLarge && styles.large,
             isTrailingInteractive && styles.beforeControl,
+            isStacked && styles.wideContent,
             style,
           ]}
         >
@@ -55,7 +59,7 @@ export default function ListRow({
             <Text
               variant="bodyStrong"
               color={isDestructive ? 'danger' : 'textPrimary'}
-              numberOfLines={titleLines}
+              numberOfLines={isStacked ? titleLines + 1 : titleLines}
             >
               {title}
             </Text>
@@ -66,8 +70,9 @@ export default function ListRow({
                   </Text>
                 )
               : subtitle}
+            {hasValue && isStacked && <Text color="textSecondary">{value}</Text>}
           </View>
-          {value !== undefined && (
+          {hasValue && !isStacked && (
             <Text color="textSecondary" align="right" style={styles.value}>
               {value}
             </Text>
@@ -90,6 +95,9 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // Leaves room for an icon button; a wider control wraps to the next line.
+  wideContent: { minWidth: '75%' },
   content: {
     flex: 1,
     flexDirection: 'row',

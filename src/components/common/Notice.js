@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing, TONE_TOKENS } from '../../theme';
 import Button from './Button';
@@ -7,6 +8,7 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 
+const MAX_INLINE_ACTION_LENGTH = 10;
 const TONE_ICONS = {
   accent: 'information-circle-outline',
   info: 'information-circle-outline',
@@ -30,6 +32,8 @@ export default function Notice({
 }) {
   const { colors, tones } = useTheme();
   const { color } = TONE_TOKENS[tone];
+  const isNarrow = useIsNarrow(MIN_TWO_COLUMN_WIDTH);
+  const isActionBelow = isBanner || isNarrow || actionLabel?.length > MAX_INLINE_ACTION_LENGTH;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   const action = actionLabel && onAction && (
@@ -37,7 +41,7 @@ export default function Notice({
       isSmall
       label={actionLabel}
       onPress={onAction}
-      style={isBanner ? styles.bannerAction : styles.action}
+      style={isActionBelow ? styles.actionBelow : styles.action}
     />
   );
   return (
@@ -62,7 +66,7 @@ export default function Notice({
           name={icon}
           size={sizes.iconMedium}
           color={color}
-          style={action && styles.centeredIcon}
+          style={action && !isActionBelow && styles.centeredIcon}
         />
       )}
       <View style={styles.texts}>
@@ -80,9 +84,9 @@ export default function Notice({
           </Text>
         )}
         {children}
-        {isBanner && action}
+        {isActionBelow && action}
       </View>
-      {!isBanner && action}
+      {!isActionBelow && action}
     </View>
   );
 }
@@ -105,5 +109,5 @@ const styles = StyleSheet.create({
   centeredIcon: { alignSelf: 'center' },
   texts: { flex: 1, justifyContent: 'center' },
   action: { flexGrow: 0, alignSelf: 'center', maxWidth: '45%' },
-  bannerAction: { alignSelf: 'flex-start', marginTop: spacing.md },
+  actionBelow: { flexGrow: 0, alignSelf: 'flex-start', marginTop: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme';
 import Icon from './Icon';
@@ -9,10 +10,15 @@ import Touchable from './Touchable';
 /** A single choice among side-by-side cards, each with a description. */
 export default function OptionCards({ options, value, onChange, label, style }) {
   const { colors } = useTheme();
+  const isStacked = useIsNarrow(MIN_TWO_COLUMN_WIDTH);
   const selectedColors = { backgroundColor: colors.accentTint, borderColor: colors.accent };
   const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !isStacked && styles.row, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -25,6 +31,7 @@ export default function OptionCards({ options, value, onChange, label, style }) 
             onPress={() => onChange(option.value)}
             style={[
               styles.card,
+              !isStacked && styles.column,
               isSelected ? [styles.selectedCard, selectedColors] : unselectedColors,
             ]}
           >
@@ -46,9 +53,10 @@ export default function OptionCards({ options, value, onChange, label, style }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   card: {
-    flex: 1,
     gap: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
@@ -56,6 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pinnedCard,
   },
   selectedCard: { paddingHorizontal: spacing.md - 1, paddingVertical: 9, borderWidth: 2 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.chipGap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
 });

@@ -29,6 +29,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.sectionGap,
     paddingHorizontal: spacing.screenGutter,
-    paddingTop: spacing.xs,
   },
 });

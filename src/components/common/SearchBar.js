@@ -32,6 +32,7 @@ export default function SearchBar({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
         {...inputProps}
       />

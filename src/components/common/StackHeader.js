@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.headerHeight,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.screenGutter,
     paddingVertical: spacing.xs,
   },

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.headerHeight,
+    marginBottom: spacing.xs,
     paddingLeft: spacing.xl,
     paddingRight: spacing.screenGutter,
   },

@@ -7,6 +7,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
+import ColumnPair from '../common/ColumnPair';
 import Divider from '../common/Divider';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
@@ -21,54 +22,46 @@ export default function DocumentFacts({ document }) {
   const format = useFormat();
   const folderNames = useFolderNames();
   const copyText = useCopyText();
-  const { docNumber, issueDate, expiryDate, notes } = document;
+  const { docNumber, notes } = document;
   const typeLabel = t(`documents.types.${document.type}`);
   const folderName = folderNames.get(resolveFolderId(document.folderId, folderNames));
+
+  const numberCell = (
+    <FactCell label={t('documents.fields.number')} value={docNumber}>
+      {Boolean(docNumber) && (
+        <IconButton
+          variant="plain"
+          color="accent"
+          icon="copy-outline"
+          label={t('documents.detail.copyNumber')}
+          onPress={() => copyText(docNumber, t('documents.detail.numberCopied'))}
+        />
+      )}
+    </FactCell>
+  );
+  const typeCell = isSharedDocument(document) ? (
+    <FactCell label={t('documents.fields.type')} value={typeLabel} />
+  ) : (
+    <FactCell label={t('documents.fields.typeAndFolder')} value={`${typeLabel} · ${folderName}`} />
+  );
+  const renderDateCell = (field) => (
+    <FactCell
+      label={t(`documents.fields.${field}`)}
+      value={document[field] && format.formatDate(document[field])}
+    />
+  );
 
   return (
     <Card>
       {document.title.length > MAX_HEADER_TITLE_LENGTH && (
         <>
-          <View style={styles.row}>
-            <FactCell label={t('documents.fields.title')} value={document.title} />
-          </View>
+          <FactCell label={t('documents.fields.title')} value={document.title} />
           <Divider />
         </>
       )}
-      <View style={styles.row}>
-        <FactCell label={t('documents.fields.number')} value={docNumber}>
-          {Boolean(docNumber) && (
-            <IconButton
-              variant="plain"
-              color="accent"
-              icon="copy-outline"
-              label={t('documents.detail.copyNumber')}
-              onPress={() => copyText(docNumber, t('documents.detail.numberCopied'))}
-            />
-          )}
-        </FactCell>
-        <Divider isVertical />
-        {isSharedDocument(document) ? (
-          <FactCell label={t('documents.fields.type')} value={typeLabel} />
-        ) : (
-          <FactCell
-            label={t('documents.fields.typeAndFolder')}
-            value={`${typeLabel} · ${folderName}`}
-          />
-        )}
-      </View>
+      <ColumnPair left={numberCell} right={typeCell} />
       <Divider />
-      <View style={styles.row}>
-        <FactCell
-          label={t('documents.fields.issueDate')}
-          value={issueDate && format.formatDate(issueDate)}
-        />
-        <Divider isVertical />
-        <FactCell
-          label={t('documents.fields.expiryDate')}
-          value={expiryDate && format.formatDate(expiryDate)}
-        />
-      </View>
+      <ColumnPair left={renderDateCell('issueDate')} right={renderDateCell('expiryDate')} />
       {Boolean(notes) && (
         <>
           <Divider />
@@ -85,6 +78,5 @@ export default function DocumentFacts({ document }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   notes: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

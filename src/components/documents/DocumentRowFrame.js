@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPinnedAt } from '../../domain/documentList';
 import { useTogglePin } from '../../hooks/documents/useTogglePin';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { spacing } from '../../theme';
 import Badge from '../common/Badge';
@@ -55,7 +56,7 @@ export default function DocumentRowFrame({
   );
   const subtitle = (
     <>
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={isStacked ? 2 : 1}>
         {detail ? `${typeLabel} · ` : typeLabel}
         <Text variant="bodySmall" {...detailTextProps}>
           {detail}

@@ -4,6 +4,7 @@ import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
 import ListRow from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
+import Text from '../common/Text';
 import DocumentsIllustration from './DocumentsIllustration';
 
 const FOLDER_STYLES = {
@@ -39,7 +40,7 @@ export default function EmptyDocuments({ folderNames, onAdd, onOpenFolder }) {
             subtitle={
               isSystemFolderId(folderId) ? t(`documents.folders.descriptions.${folderId}`) : null
             }
-            value="0"
+            trailing={<Text color="textSecondary">0</Text>}
             onPress={() => onOpenFolder(folderId)}
             {...(FOLDER_STYLES[folderId] ?? DEFAULT_FOLDER_STYLE)}
           />

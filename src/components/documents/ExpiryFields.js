@@ -5,6 +5,7 @@ import { findFutureReminderDays } from '../../domain/documentForm';
 import { EXPIRY_REMINDER_DAYS } from '../../domain/schemas/document';
 import { useDocumentReminder } from '../../hooks/documents/useDocumentReminder';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useNowMs, useTimeZone } from '../../hooks/useNow';
 import { spacing } from '../../theme';

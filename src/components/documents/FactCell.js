@@ -23,7 +23,7 @@ export default function FactCell({ label, value, children }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  cell: { flexDirection: 'row', alignItems: 'center' },
   text: {
     flex: 1,
     alignSelf: 'flex-start',

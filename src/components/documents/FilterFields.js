@@ -5,6 +5,7 @@ import { EXPIRING_WINDOW_DAYS, EXPIRY_STATUSES } from '../../domain/expiry';
 import { DOCUMENT_TYPES } from '../../domain/schemas/document';
 import { collectTags } from '../../domain/tags';
 import { useFilterLabel } from '../../hooks/documents/useFilterLabel';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useRecords } from '../../hooks/useRecords';
 import ChipRow from '../common/ChipRow';

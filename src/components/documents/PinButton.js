@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getPinnedAt } from '../../domain/documentList';
 import { useTogglePin } from '../../hooks/documents/useTogglePin';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';

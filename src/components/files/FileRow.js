@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
-import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import { describeFile } from './describeFile';
 import FileThumbnail from './FileThumbnail';
@@ -11,11 +10,7 @@ export default function FileRow({ file, title, isPage = false, children }) {
   const format = useFormat();
   return (
     <View style={styles.row}>
-      <FileThumbnail
-        thumbnailKey={file.thumbnailKey}
-        size={sizes.tileSize}
-        fallback={<IconTile icon="document-outline" />}
-      />
+      <FileThumbnail thumbnailKey={file.thumbnailKey} icon="document-outline" />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}

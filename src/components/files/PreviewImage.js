@@ -1,13 +1,19 @@
 import { Image } from 'expo-image';
-import clamp from 'lodash/clamp';
 import { useState } from 'react';
 
-const MIN_ASPECT_RATIO = 358 / 196;
+const CROPPED_ASPECT_RATIO = 358 / 196;
+const MIN_LANDSCAPE_ASPECT_RATIO = 1.3;
 const MAX_ASPECT_RATIO = 4;
 
-/** The top of a page at full width. A wide page, such as a boarding pass, is shown whole. */
+function getFrameAspectRatio(pageAspectRatio) {
+  return pageAspectRatio < MIN_LANDSCAPE_ASPECT_RATIO
+    ? CROPPED_ASPECT_RATIO
+    : Math.min(pageAspectRatio, MAX_ASPECT_RATIO);
+}
+
+/** A landscape page, such as a card or a boarding pass, whole; of any other page, the top. */
 export default function PreviewImage({ uri }) {
-  const [pageAspectRatio, setPageAspectRatio] = useState(MIN_ASPECT_RATIO);
+  const [pageAspectRatio, setPageAspectRatio] = useState(CROPPED_ASPECT_RATIO);
   return (
     <Image
       testID="document-preview"
@@ -17,7 +23,7 @@ export default function PreviewImage({ uri }) {
       contentFit="cover"
       contentPosition="top"
       onLoad={({ source }) => setPageAspectRatio(source.width / source.height)}
-      style={{ aspectRatio: clamp(pageAspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO) }}
+      style={{ aspectRatio: getFrameAspectRatio(pageAspectRatio) }}
     />
   );
 }

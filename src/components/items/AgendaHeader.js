@@ -39,8 +39,7 @@ const styles = StyleSheet.create({
   header: {
     gap: spacing.sectionGap,
     paddingHorizontal: spacing.screenGutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.sectionGap,
   },
-  filters: { gap: spacing.chipGap },
+  filters: { gap: spacing.sm },
 });

@@ -7,10 +7,10 @@ import { useFormat } from '../../hooks/useFormat';
 import { useTimeZone } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
+import ColumnPair from '../common/ColumnPair';
 import Divider from '../common/Divider';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
-import ColumnPair from './ColumnPair';
 import TimeZoneLabel from './TimeZoneLabel';
 
 /** The start, end and duration of one `occurrence` of `event`. */

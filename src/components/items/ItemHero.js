@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';

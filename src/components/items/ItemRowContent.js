@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { sizes, spacing } from '../../theme';
 import Badge from '../common/Badge';

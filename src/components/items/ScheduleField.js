@@ -5,12 +5,12 @@ import { getAllDayChanges, getRepeatChanges, getTimedChanges } from '../../domai
 import { ITEM_SCHEDULE_FIELDS, REPEAT_RULES } from '../../domain/schemas/item';
 import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import Card from '../common/Card';
+import ColumnPair from '../common/ColumnPair';
 import Divider from '../common/Divider';
 import Field from '../common/Field';
 import ListRow from '../common/ListRow';
 import OptionSheet from '../common/OptionSheet';
 import SwitchRow from '../common/SwitchRow';
-import ColumnPair from './ColumnPair';
 import EventBoundary from './EventBoundary';
 import SchedulePickers from './SchedulePickers';
 import TaskDueFields from './TaskDueFields';

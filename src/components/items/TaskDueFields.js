@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { isRepeating } from '../../domain/recurrence';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import ColumnPair from '../common/ColumnPair';
 import Text from '../common/Text';
-import ColumnPair from './ColumnPair';
 import ScheduleButton from './ScheduleButton';
 
 export default function TaskDueFields({ draft, onOpenPicker }) {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import EmptyState from '../common/EmptyState';
 
 export default function EmptyNotes({ hasNotes, onAdd, onClear }) {
@@ -7,6 +6,7 @@ export default function EmptyNotes({ hasNotes, onAdd, onClear }) {
 
   return hasNotes ? (
     <EmptyState
+      isCard
       icon="search-outline"
       title={t('notes.empty.noResultsTitle')}
       message={t('notes.empty.noResultsMessage')}
@@ -15,17 +15,13 @@ export default function EmptyNotes({ hasNotes, onAdd, onClear }) {
     />
   ) : (
     <EmptyState
+      isCard
       icon="reader-outline"
       title={t('notes.empty.title')}
       message={t('notes.empty.message')}
       actionLabel={t('notes.add')}
       actionIcon="add"
       onAction={onAdd}
-      style={styles.firstUse}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  firstUse: { marginTop: '20%' },
-});

@@ -76,6 +76,7 @@ export default function NoteEditor({ initialId }) {
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => textInputRef.current?.focus()}
+            maxFontSizeMultiplier={1.4}
             style={styles.title}
           />
         </Field>

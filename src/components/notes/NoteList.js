@@ -3,14 +3,13 @@ import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import SectionHeader from '../common/SectionHeader';
 import NoteRow from './NoteRow';
 import PinnedNoteCard from './PinnedNoteCard';
-
-const MIN_CARD_COLUMN_WIDTH = 145;
 
 function addHeading(heading, rows) {
   return rows.length === 0
@@ -43,9 +42,8 @@ const getRowType = (row) => row.type;
 
 export default function NoteList({ notes, isSearching, actions, placeholder }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const refreshProps = useSyncRefresh();
-  const columnCount = width / fontScale >= 2 * MIN_CARD_COLUMN_WIDTH ? 2 : 1;
+  const columnCount = useIsNarrow(MIN_TWO_COLUMN_WIDTH) ? 1 : 2;
   const rows = useMemo(
     () => createRows(notes, isSearching, columnCount),
     [notes, isSearching, columnCount],
@@ -93,15 +91,14 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.listBottomPadding },
   heading: {
     paddingHorizontal: spacing.screenGutter + spacing.xs,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
   cards: {
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.screenGutter,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.sectionGap,
   },
   emptyColumn: { flex: 1 },
-  placeholder: { paddingHorizontal: spacing.screenGutter, paddingTop: spacing.sm },
+  placeholder: { paddingHorizontal: spacing.screenGutter },
 });

@@ -33,6 +33,11 @@ export default memo(Comment);
 const styles = StyleSheet.create({
   comment: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  author: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  author: { flexGrow: 1, flexShrink: 1 },
 });

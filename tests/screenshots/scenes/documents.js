@@ -97,6 +97,14 @@ const listScenes = [
   },
   { name: 'documents-folder-new', prepare: (app) => clickControl(app, 'New folder') },
   {
+    name: 'documents-folder-invalid',
+    async prepare(app) {
+      await clickControl(app, 'New folder');
+      await app.page.getByRole('textbox', { name: 'Folder name' }).fill('Travel');
+      await clickControl(app, 'Create folder');
+    },
+  },
+  {
     name: 'documents-folder-delete',
     async prepare(app) {
       await openCustomFolder(app);
@@ -136,6 +144,7 @@ const formScenes = [
       await clickControl(app, 'Save document');
     },
   },
+  { name: 'document-form-not-found', path: '/document/form?id=unknown' },
   {
     name: 'document-form-discard',
     path: '/document/form',
@@ -164,6 +173,26 @@ const detailScenes = [
     name: 'document-detail-delete',
     path: '/document/passport',
     prepare: (app) => clickControl(app, 'Delete'),
+  },
+  {
+    name: 'document-detail-refused',
+    async prepare(app) {
+      await failCalls(app, 'saveDocument', 'permission-denied');
+      await editDocument(app, 'tax-card', { notes: 'The original is in the desk drawer.' });
+      await app.navigate('/document/tax-card');
+      await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
+    name: 'document-detail-loading',
+    path: '/document/unknown',
+    prepare: ({ evaluate }) =>
+      evaluate(({ recordStore: { state } }) =>
+        state.setState({
+          isLoaded: false,
+          loadStates: { ...state.getState().loadStates, document: 'loading' },
+        }),
+      ),
   },
   { name: 'document-detail-not-found', path: '/document/unknown' },
 ];

@@ -1,4 +1,5 @@
 import { buildNoteFields } from '../../support/recordFields';
+import { failCalls } from '../documentSceneSteps';
 
 const NOTES_PATH = '/notes';
 const EDITOR_PATH = '/note/visa-steps';
@@ -53,11 +54,17 @@ const listScenes = [
     name: 'notes-conflicts-and-long-text',
     async prepare(app) {
       const fields = { title: LONG_TEXT, body: LONG_TEXT, tags: ['residence-permit', 'consulate'] };
-      // The sample notes carry the server's time, and these must sort above them.
-      await app.evaluate(({ clock }) => clock.setNowMs(Date.now()));
       await saveNote(app, 'long', fields);
       await saveNote(app, 'packing-list', { ...fields, pinnedAt: new Date().toISOString() });
       await saveConflictCopies(app);
+    },
+  },
+  {
+    name: 'notes-refused',
+    async prepare(app) {
+      await failCalls(app, 'saveNote', 'permission-denied');
+      await saveNote(app, 'refused', { title: 'Train times', body: 'Rossio to Sintra, 09:41' });
+      await app.page.getByText('Not synced').waitFor();
     },
   },
   { name: 'notes-unlock', prepare: ({ page }) => pressButton(page, /^Bank recovery codes/) },

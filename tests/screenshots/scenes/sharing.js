@@ -67,6 +67,13 @@ const tabScenes = [
 ];
 
 const recipientScenes = [
+  {
+    name: 'shared-comments-loading',
+    async prepare(app) {
+      await failCalls(app, 'listComments');
+      await openSharedDocument(app, 'return-flights');
+    },
+  },
   { name: 'shared-detail-view', prepare: (app) => openSharedDocument(app, 'sam-passport') },
   {
     name: 'shared-detail-edit',

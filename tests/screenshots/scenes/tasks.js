@@ -60,6 +60,16 @@ const listScenes = [
     prepare: ({ page }) => page.getByRole('checkbox', { name: '#money' }).click(),
   },
   { name: 'tasks-long-text', hasSmallVariant: true, prepare: saveLongItem },
+  {
+    name: 'tasks-swipe-actions',
+    async prepare({ page }) {
+      const { x, y, width } = await page.getByRole('button', { name: /^Water the/ }).boundingBox();
+      await page.mouse.move(x + width - 20, y + 20);
+      await page.mouse.down();
+      await page.mouse.move(x + 40, y + 20, { steps: 8 });
+      await page.mouse.up();
+    },
+  },
   { name: 'tasks-empty', account: 'empty' },
   {
     name: 'tasks-notifications-off',
@@ -110,6 +120,31 @@ const formScenes = [
     path: EDIT_EVENT_PATH,
     prepare: ({ page }) => pressButton(page, buttonName),
   })),
+  {
+    name: 'item-form-time-zones-no-results',
+    path: EDIT_EVENT_PATH,
+    async prepare({ page }) {
+      await pressButton(page, /^End time zone/);
+      await page.getByRole('searchbox', { name: 'Search city or country' }).fill('Atlantis');
+    },
+  },
+  {
+    name: 'item-form-documents-empty',
+    account: 'empty',
+    path: NEW_TASK_PATH,
+    prepare: ({ page }) => pressButton(page, /^Link a document/),
+  },
+  {
+    name: 'item-form-save-failed',
+    path: NEW_TASK_PATH,
+    async prepare({ page, evaluate }) {
+      await page.getByRole('textbox', { name: 'Title' }).fill('Renew passport');
+      await evaluate(({ storage }) => {
+        storage.multiSet = () => Promise.reject(new Error('database or disk is full'));
+      });
+      await pressButton(page, 'Save task');
+    },
+  },
   {
     name: 'item-form-discard',
     path: NEW_TASK_PATH,

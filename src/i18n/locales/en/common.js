@@ -39,7 +39,7 @@ export default {
   tagInput: { placeholder: 'Add a tag', addNamed: 'Add tag {{tag}}', filterLabel: 'Filter by tag' },
   discardPrompt: {
     title: 'Discard your changes?',
-    message: 'What you entered here hasn’t been saved.',
+    message: 'They haven’t been saved yet.',
     keepEditing: 'Keep editing',
   },
   notFound: {

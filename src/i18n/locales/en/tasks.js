@@ -104,7 +104,7 @@ export default {
     expires: '{{type}} · expires {{date}}',
     search: 'Search documents',
     emptyTitle: 'No documents yet',
-    emptyMessage: 'Add one on the Documents tab, then link it here.',
+    emptyMessage: 'Add one on the Documents tab first.',
     noResultsTitle: 'No documents found',
     noResultsMessage: 'Try another title, tag or type.',
     warnings: {

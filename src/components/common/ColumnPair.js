@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
-import Divider from '../common/Divider';
-
-const MIN_TWO_COLUMN_WIDTH = 290;
+import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
+import Divider from './Divider';
 
 /** Two equal columns with a divider, or two rows below `minWidth` of text-scaled screen width. */
 export default function ColumnPair({ left, right, minWidth = MIN_TWO_COLUMN_WIDTH }) {
-  const hasColumns = useScaledWidth() >= minWidth;
-
+  const hasColumns = !useIsNarrow(minWidth);
   return (
     <View style={hasColumns && styles.pair}>
       <View style={hasColumns && styles.column}>{left}</View>
