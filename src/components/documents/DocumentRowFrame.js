@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getPinnedAt } from '../../domain/documentList';
 import { useTogglePin } from '../../hooks/documents/useTogglePin';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { spacing } from '../../theme';
 import Badge from '../common/Badge';
 import GroupedRow from '../common/GroupedRow';
@@ -28,7 +27,7 @@ export default function DocumentRowFrame({
 }) {
   const { t } = useTranslation();
   const togglePin = useTogglePin();
-  const isStacked = useIsRowStacked();
+  const isStacked = useIsNarrow();
   const isPinned = getPinnedAt(document) !== null;
   const typeLabel = t(`documents.types.${document.type}`);
   const shownBadges = badges.filter(Boolean);

@@ -6,7 +6,6 @@ import { EXPIRY_REMINDER_DAYS } from '../../domain/schemas/document';
 import { useDocumentReminder } from '../../hooks/documents/useDocumentReminder';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useNowMs, useTimeZone } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import ChipRow from '../common/ChipRow';
@@ -22,7 +21,7 @@ export default function ExpiryFields({ control }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = { nowMs: useNowMs(), timeZone: useTimeZone() };
-  const isStacked = useIsRowStacked();
+  const isStacked = useIsNarrow();
   const issueDate = useController({ control, name: 'issueDate', rules: { deps: 'expiryDate' } });
   const expiryDate = useController({ control, name: 'expiryDate' });
   const { field: reminderDays } = useController({ control, name: 'expiryReminderDays' });

@@ -6,7 +6,6 @@ import { DOCUMENT_TYPES } from '../../domain/schemas/document';
 import { collectTags } from '../../domain/tags';
 import { useFilterLabel } from '../../hooks/documents/useFilterLabel';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useRecords } from '../../hooks/useRecords';
 import ChipRow from '../common/ChipRow';
 import Field from '../common/Field';
@@ -22,7 +21,7 @@ export default function FilterFields({ search, folderNames }) {
   const { t } = useTranslation();
   const documents = useRecords('document');
   const frequentTags = useMemo(() => collectTags(documents).slice(0, MAX_TAG_COUNT), [documents]);
-  const isCompact = useIsRowStacked();
+  const isCompact = useIsNarrow();
   const getFilterLabel = useFilterLabel(folderNames);
 
   const groups = [

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import OwnerComments from '../sharing/OwnerComments';
@@ -19,7 +18,7 @@ import LinkedItems from './LinkedItems';
 export default function OwnDocumentDetail({ document }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const hasIcons = !useIsRowStacked();
+  const hasIcons = !useIsNarrow();
   const [isSharing, setIsSharing] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const openForm = () => router.navigate(`/document/form?id=${document.id}`);

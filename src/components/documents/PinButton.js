@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { getPinnedAt } from '../../domain/documentList';
 import { useTogglePin } from '../../hooks/documents/useTogglePin';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
 export default function PinButton({ document }) {
   const { t } = useTranslation();
   const togglePin = useTogglePin();
-  const isCompact = useIsRowStacked();
+  const isCompact = useIsNarrow();
   const isPinned = getPinnedAt(document) !== null;
   const icon = isPinned ? 'bookmark' : 'bookmark-outline';
   const actionLabel = t(isPinned ? 'documents.detail.unpin' : 'common.pin');

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import GradientCard from '../common/GradientCard';
@@ -15,7 +14,7 @@ const RING_OVERHANG = (RING_DIAMETERS[2] - EMBLEM_SIZE) / 2;
 /** A gradient card with a ringed `icon` beside `children`, and `footer` across its full width. */
 export default function ItemHero({ icon, children, footer }) {
   const { colors } = useTheme();
-  const hasEmblem = !useIsRowStacked();
+  const hasEmblem = !useIsNarrow();
 
   return (
     <GradientCard rings={hasEmblem ? null : 'topRight'} style={styles.card}>

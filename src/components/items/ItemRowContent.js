@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { sizes, spacing } from '../../theme';
 import Badge from '../common/Badge';
 import BadgeRow from '../common/BadgeRow';
@@ -10,7 +9,7 @@ import Text from '../common/Text';
 /** The title, detail line and badges of an agenda row. `summary` is from `useItemRowSummary`. */
 export default function ItemRowContent({ title, summary, isMuted, isStruck }) {
   const { timeText, indicators, documentTitle, overdueBadge, warningBadges } = summary;
-  const isStacked = useIsRowStacked() || warningBadges.length > 0;
+  const isStacked = useIsNarrow() || warningBadges.length > 0;
   const stackedBadges =
     isStacked && overdueBadge ? [overdueBadge, ...warningBadges] : warningBadges;
 

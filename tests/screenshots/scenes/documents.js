@@ -187,12 +187,7 @@ const detailScenes = [
     name: 'document-detail-loading',
     path: '/document/unknown',
     prepare: ({ evaluate }) =>
-      evaluate(({ recordStore: { state } }) =>
-        state.setState({
-          isLoaded: false,
-          loadStates: { ...state.getState().loadStates, document: 'loading' },
-        }),
-      ),
+      evaluate(({ recordStore: { state } }) => state.setState({ isLoaded: false })),
   },
   { name: 'document-detail-not-found', path: '/document/unknown' },
 ];
