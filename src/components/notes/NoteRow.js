@@ -36,6 +36,7 @@ function NoteRow({ note, isFirst, isLast, actions }) {
         {(accessibilityProps) => (
           <Touchable
             feedback="highlight"
+            testID="note-row"
             aria-label={label}
             onPress={() => actions.openNote(note)}
             style={styles.row}
