@@ -184,13 +184,16 @@ describe('locks', () => {
     expect(await readLockedText(account, getNote())).toBe('Door 2741!');
   });
 
-  test('a system prompt of the app does not conceal the note', async () => {
+  test.each([
+    ['inactive', false],
+    ['background', true],
+  ])('the state %s during a biometric prompt gives isConcealed %s', async (state, isConcealed) => {
     const editor = await openLockedNote();
     await account.systemPrompts.run(async () => {
-      account.appState.setState('background');
+      account.appState.setState(state);
       account.appState.setState('active');
     });
-    expect(getState(editor).isConcealed).toBe(false);
+    expect(getState(editor).isConcealed).toBe(isConcealed);
   });
 
   test('a key that arrives in the background reveals nothing', async () => {

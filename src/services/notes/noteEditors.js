@@ -16,7 +16,8 @@ export function createNoteEditors(context) {
   const isInBackground = () => appState.getState() === 'background' && !systemPrompts.isOpen();
 
   function handleAppStateChange(state) {
-    if (isInBackground()) {
+    // A biometric prompt only makes the app inactive, so the user can leave while it is open.
+    if (state === 'background') {
       pendingKey = null;
       listEditors().forEach((editor) => editor.suspend());
     } else if (state !== 'active') {
