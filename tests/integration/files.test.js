@@ -87,7 +87,7 @@ test('an upload that a relaunch interrupts sends each chunk about once', async (
   const bytes = createPdfBytes({ sizeBytes: chunkCount * FILE_CHUNK_BYTES });
   const device = await createSignedInDevice();
   const { id } = await addDocumentWithFile(device.getServices(), {}, { bytes });
-  await waitUntil(() => countRequests(device, 'uploadChunk') > imageCount + chunkCount / 2);
+  await waitUntil(() => countRequests(device, 'uploadChunk') >= chunkCount / 2);
   await device.restart();
   await waitForStatus(device, id, 'ready');
   // The chunk that was in flight may be sent again.

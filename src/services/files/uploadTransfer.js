@@ -63,9 +63,10 @@ export function createUploadTransfer({ api, mediaStore, crypto, fileCache }) {
   async function sendUpload(upload, { expectedFileKey, onProgress, assertCurrent }) {
     const { fileKey, pageCount } = upload;
     const { ownerId, documentId } = parseFileKey(fileKey);
+    // The images go last, so that resuming an interrupted file does not send them again.
+    await sendContent(upload, { onProgress, assertCurrent });
     const thumbnailKey = await sendImage(upload.thumbnailKey);
     const previewKey = await sendImage(upload.previewKey);
-    await sendContent(upload, { onProgress, assertCurrent });
     const input = { ownerId, documentId, fileKey, previewKey, thumbnailKey, pageCount };
     const { record, sharedDocument } = await attachFile(input, expectedFileKey, assertCurrent);
     return record ?? sharedDocument;
