@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNoteSummary } from '../../hooks/notes/useNoteSummary';
 import { sizes, spacing } from '../../theme';
 import BadgeRow from '../common/BadgeRow';
 import GroupedRow from '../common/GroupedRow';
@@ -8,7 +9,6 @@ import IconTile from '../common/IconTile';
 import SwipeableRow from '../common/SwipeableRow';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { useNoteSummary } from './useNoteSummary';
 
 function NoteRow({ note, isFirst, isLast, actions }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNoteSummary } from '../../hooks/notes/useNoteSummary';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme';
 import BadgeRow from '../common/BadgeRow';
@@ -9,7 +10,6 @@ import Icon from '../common/Icon';
 import Rings from '../common/Rings';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { useNoteSummary } from './useNoteSummary';
 
 const RING_DIAMETERS = [60, 76];
 const MIN_CARD_HEIGHT = 136;

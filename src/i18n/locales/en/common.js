@@ -12,7 +12,6 @@ export default {
   edit: 'Edit',
   none: 'None',
   ok: 'OK',
-  remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getNotePreview } from '../../domain/noteList';
 import { formatTags } from '../../domain/tags';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../useFormat';
 
 /** Returns what the list shows of `note`, and its screen-reader `label`. */
 export function useNoteSummary(note) {
