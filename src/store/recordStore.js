@@ -23,6 +23,7 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
   const { state } = cache;
   const enqueueTask = pLimit(1);
   let isClosed = false;
+  let startupLoad = null;
 
   function runExclusively(task) {
     return enqueueTask(() => {
@@ -53,28 +54,28 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
     }
   }
 
-  async function loadType(type, ids, loadState) {
-    for (const batch of chunk(ids, READ_BATCH_SIZE)) {
-      await runExclusively(() => cacheEntries(type, batch));
-    }
-    cache.publishType(type, loadState);
-  }
-
-  async function loadAllTypes() {
+  /** The types are read concurrently: a read that waits behind a render delays the first row. */
+  async function loadStartupRecords() {
     const [{ value: startupIds }] = await encryptedStorage.readValues([
       getValueName(STARTUP_IDS_VALUE),
     ]);
-    for (const type of STORED_TYPES) {
-      if (startupIds?.[type]?.length > 0) {
-        await loadType(type, startupIds[type], 'partial');
-      }
-    }
+    const types = STORED_TYPES.filter((type) => startupIds?.[type]?.length > 0);
+    await runExclusively(() =>
+      Promise.all(types.map((type) => cacheEntries(type, startupIds[type]))),
+    );
+    types.forEach((type) => cache.publishType(type, 'partial'));
+  }
+
+  async function loadRemainingRecords() {
     const names = await encryptedStorage.listNames();
     for (const type of STORED_TYPES) {
       const prefix = getEntryName(type, '');
       const typeNames = names.filter((name) => name.startsWith(prefix));
       const ids = typeNames.map((name) => name.slice(prefix.length));
-      await loadType(type, ids, 'loaded');
+      for (const batch of chunk(ids, READ_BATCH_SIZE)) {
+        await runExclusively(() => cacheEntries(type, batch));
+      }
+      cache.publishType(type, 'loaded');
     }
   }
 
@@ -82,7 +83,9 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
   async function load() {
     state.setState({ loadError: null });
     try {
-      await loadAllTypes();
+      startupLoad = loadStartupRecords();
+      await startupLoad;
+      await loadRemainingRecords();
       state.setState({ isLoaded: true });
     } catch (error) {
       if (!isClosed) {
@@ -90,6 +93,11 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
         state.setState({ loadError: error });
       }
     }
+  }
+
+  /** Resolves once the first screenful of each type has loaded, or has failed to. */
+  async function waitForStartupRecords() {
+    await Promise.allSettled([startupLoad]);
   }
 
   function waitUntilLoaded() {
@@ -202,6 +210,7 @@ export function createRecordStore({ storage, keychain, crypto, errorReporter, us
     state,
     load,
     close,
+    waitForStartupRecords,
     waitUntilLoaded,
     updateEntry,
     updateEntries,

@@ -24,13 +24,15 @@ export function createSession(context, createAccountServices) {
 
   const getSignedInUserId = () => store.getState().user?.id ?? null;
 
-  function openAccount({ user, deviceId }) {
+  async function openAccount({ user, deviceId }) {
     if (isStopped) {
       return;
     }
     const onAccountDeleted = () => signOut().catch(errorReporter.report);
     const { services, stop } = createAccountServices({ user, deviceId, onAccountDeleted });
     stopAccount = stop;
+    // The first screen then renders once, with its rows, and not as a skeleton before that.
+    await services.recordStore.waitForStartupRecords();
     store.setState({ status: 'signedIn', user, hasExpired: false, account: services });
   }
 
@@ -96,7 +98,7 @@ export function createSession(context, createAccountServices) {
     const [accounts] = await Promise.all([deviceAccounts.listAccounts(), settings.load()]);
     const activeAccount = accounts.find(({ state }) => state === 'active');
     if (activeAccount) {
-      openAccount(activeAccount);
+      await openAccount(activeAccount);
     } else {
       const hasExpired = accounts.some(({ state }) => state === 'expired');
       store.setState({ status: 'signedOut', hasExpired });
@@ -129,7 +131,7 @@ export function createSession(context, createAccountServices) {
       await deviceAccounts.setAccountState(account.user.id, 'expired');
       await clearNotificationsAndShortcuts();
     }
-    openAccount(
+    await openAccount(
       await deviceAccounts.updateAccount(user.id, (account) => ({
         user,
         deviceId: account?.deviceId ?? context.crypto.createId(),

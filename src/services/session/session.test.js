@@ -186,3 +186,33 @@ describe('account deletion', () => {
     expect([getStatus(), listAccountData()]).toEqual(['signedOut', []]);
   });
 });
+
+describe('restoring an account', () => {
+  it('has the first rows when it signs in, without waiting for the other records', async () => {
+    await signInWithDocument();
+    const { records, startupIndex } = await session.waitForAccount();
+    await startupIndex.update();
+    await records.saveRecord('document', 'visa', buildDocumentFields());
+    let releaseRead;
+    const blockedRead = new Promise((resolve) => {
+      releaseRead = resolve;
+    });
+    device.storage.interceptReads((key) => key.endsWith('/visa') && blockedRead);
+
+    await restartApp();
+
+    const { recordStore } = session.store.getState().account;
+    expect(recordStore.listRecords('document').map(({ id }) => id)).toEqual(['passport']);
+    releaseRead();
+  });
+
+  it('signs in with a load error when the keychain cannot be read', async () => {
+    await signInWithDocument();
+    device.keychain.setReadError(new Error('The keychain is locked'));
+
+    await restartApp();
+
+    const { recordStore } = session.store.getState().account;
+    expect(recordStore.state.getState().loadError).toMatchObject({ code: 'storage-failed' });
+  });
+});
