@@ -3,16 +3,13 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { createDocumentFormSchema } from '../../domain/documentForm';
 import { useDocumentFormSession } from '../../hooks/documents/useDocumentFormSession';
 import { useFolderNames } from '../../hooks/documents/useFolderNames';
 import { useSaveDocument } from '../../hooks/documents/useSaveDocument';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
-import Button from '../common/Button';
-import ErrorNotice from '../common/ErrorNotice';
 import FormScreen from '../common/FormScreen';
+import SaveFooter from '../common/SaveFooter';
 import StackHeader from '../common/StackHeader';
 import { useDiscardPrompt } from '../common/useDiscardPrompt';
 import DocumentFields from './DocumentFields';
@@ -61,15 +58,13 @@ export default function DocumentForm({ document, folderId }) {
         <StackHeader isModal title={t(isNew ? 'documents.add' : 'documents.form.editTitle')} />
       }
       footer={
-        <View style={styles.footer}>
-          <ErrorNotice title={t('documents.form.saveFailed')} error={saveError} />
-          <Button
-            label={t('documents.form.save')}
-            isLoading={isSubmitting}
-            disabled={isImporting}
-            onPress={() => form.handleSubmit(saveDocument, revealErrors)()}
-          />
-        </View>
+        <SaveFooter
+          error={saveError}
+          label={t('documents.form.save')}
+          isLoading={isSubmitting}
+          disabled={isImporting}
+          onPress={() => form.handleSubmit(saveDocument, revealErrors)()}
+        />
       }
     >
       <DocumentFields
@@ -84,7 +79,3 @@ export default function DocumentForm({ document, folderId }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flex: 1, gap: spacing.sm },
-});

@@ -7,10 +7,11 @@ import { useItemForm } from '../../hooks/items/useItemForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import Button from '../common/Button';
+import { reportUnexpectedError } from '../../services/errorReporting';
 import ControlledTextField from '../common/ControlledTextField';
 import Disclosure from '../common/Disclosure';
 import FormScreen from '../common/FormScreen';
+import SaveFooter from '../common/SaveFooter';
 import SegmentedControl from '../common/SegmentedControl';
 import StackHeader from '../common/StackHeader';
 import { useDiscardPrompt } from '../common/useDiscardPrompt';
@@ -23,13 +24,14 @@ import ScheduleField from './ScheduleField';
 /** Edits `item`, or creates an item of `initialKind` when `item` is null. */
 export default function ItemForm({ item, initialKind }) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const { haptics, errorReporter } = useServices();
+  const { showToast } = useToast();
   const goBack = useGoBack();
   const now = useCurrentTime();
   const { form, draft, changeDraft, saveDraft, isNew } = useItemForm(item, initialKind);
   const { errors, isDirty, isSubmitting } = form.formState;
   const { discardPrompt, allowLeaving } = useDiscardPrompt(isDirty, { isSaving: isSubmitting });
+  const [saveError, setSaveError] = useState(null);
   const [hasExtraFields, setHasExtraFields] = useState(
     draft.description !== '' || draft.tags.length > 0,
   );
@@ -41,6 +43,7 @@ export default function ItemForm({ item, initialKind }) {
   }));
 
   async function saveItem(values) {
+    setSaveError(null);
     try {
       if (await saveDraft(values)) {
         allowLeaving();
@@ -48,7 +51,8 @@ export default function ItemForm({ item, initialKind }) {
         showToast(t('tasks.toasts.saved', kindContext));
       }
     } catch (error) {
-      showErrorToast(error);
+      setSaveError(error);
+      reportUnexpectedError(errorReporter, error);
     }
   }
 
@@ -65,7 +69,8 @@ export default function ItemForm({ item, initialKind }) {
         <StackHeader isModal title={t(isNew ? 'tasks.form.add' : 'tasks.form.edit', kindContext)} />
       }
       footer={
-        <Button
+        <SaveFooter
+          error={saveError}
           label={t('tasks.form.save', kindContext)}
           isLoading={isSubmitting}
           onPress={form.handleSubmit(saveItem, showErrors)}

@@ -14,6 +14,7 @@ export default {
   ok: 'OK',
   retry: 'Retry',
   save: 'Save',
+  saveFailed: 'Couldn’t save',
   undo: 'Undo',
   required: 'Required',
   loading: 'Loading',

@@ -94,7 +94,6 @@ export default {
   form: {
     editTitle: 'Edit document',
     save: 'Save document',
-    saveFailed: 'Couldn’t save',
     titlePlaceholder: 'For example, Work visa',
     reminder: 'Remind me before it expires',
     reminderNeedsDate: 'Set an expiry date to get this reminder.',
