@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useDeviceTime } from './useDeviceTime';
 
 /** Returns the time in epoch milliseconds, updated every minute and on foreground. */
@@ -13,4 +14,11 @@ export function useCurrentDate() {
 /** Returns the device's IANA time zone. */
 export function useTimeZone() {
   return useDeviceTime((state) => state.settings.timeZone);
+}
+
+/** Returns the `{ nowMs, timeZone }` that domain rules take. It changes once a minute. */
+export function useCurrentTime() {
+  const nowMs = useNowMs();
+  const timeZone = useTimeZone();
+  return useMemo(() => ({ nowMs, timeZone }), [nowMs, timeZone]);
 }

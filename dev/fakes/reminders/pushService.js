@@ -1,4 +1,4 @@
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 /** A push service with a fixed token. Messages arrive through `emit` or `deliverOutbox`. */
 export function createFakePushService() {

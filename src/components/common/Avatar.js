@@ -21,18 +21,13 @@ function getNameTone(name) {
 }
 
 /** The initials of `name`. It is decorative, so the name must also appear as text or a label. */
-export default function Avatar({
-  name,
-  size = sizes.smallTileSize,
-  tone = getNameTone(name),
-  style,
-}) {
+export default function Avatar({ name, size = sizes.smallTileSize, tone = getNameTone(name) }) {
   const { colors } = useTheme();
   const { color, tint } = tone === 'hero' ? HERO_TOKENS : TONE_TOKENS[tone];
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[tint] }, style]}
+      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[tint] }]}
     >
       <Text
         variant={size > sizes.iconButtonSize ? 'heading' : 'label'}

@@ -17,7 +17,6 @@ export default function ChipRow({
   isMultiple = false,
   columns,
   label,
-  style,
   children,
 }) {
   const { scrollRef, trackLayout } = useScrollToSelection(value);
@@ -43,7 +42,7 @@ export default function ChipRow({
       ref={columns ? undefined : scrollRef}
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[columns && styles.grid, style]}
+      style={columns && styles.grid}
     >
       {chips}
       {children}

@@ -17,19 +17,16 @@ export default function DateField({
   value,
   onChange,
   isClearable = false,
-  initialValue,
-  placeholder,
+
   error,
-  hint,
-  style,
 }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const formatValue = mode === 'date' ? format.formatDate : format.formatTime;
-  const valueText = value ? formatValue(value) : (placeholder ?? t(`common.dateField.${mode}`));
+  const valueText = value ? formatValue(value) : t(`common.dateField.${mode}`);
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} error={error}>
       <FieldFrame hasError={Boolean(error)} isFocused={isPickerOpen}>
         <Touchable
           aria-label={t('common.labelWithValue', { label, value: valueText })}
@@ -54,7 +51,7 @@ export default function DateField({
         isOpen={isPickerOpen}
         mode={mode}
         title={label}
-        value={value ?? initialValue}
+        value={value}
         onChange={onChange}
         onClear={isClearable && value ? () => onChange(null) : undefined}
         onClose={() => setIsPickerOpen(false)}

@@ -3,10 +3,10 @@ import { shadows, sizes, spacing } from '../../theme';
 import IconButton from './IconButton';
 
 /** The floating action button of a tab screen. */
-export default function Fab({ icon = 'add', label, onPress }) {
+export default function Fab({ label, onPress }) {
   return (
     <IconButton
-      icon={icon}
+      icon="add"
       iconSize={28}
       label={label}
       variant="primary"

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
 import Footer from './Footer';
 import Screen from './Screen';
+import { useScreenContentStyle } from './useScreenContentStyle';
 
 // Leaves room for the error text below the focused field.
 const FOCUSED_FIELD_MARGIN = 48;
@@ -12,6 +11,7 @@ const FOCUSED_FIELD_MARGIN = 48;
 /** A scrolling screen that keeps the focused field and `footer` above the keyboard. */
 export default function FormScreen({ header, footer, scrollRef, children }) {
   const { bottom } = useSafeAreaInsets();
+  const contentStyle = useScreenContentStyle({ hasFooter: Boolean(footer) });
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
@@ -20,10 +20,7 @@ export default function FormScreen({ header, footer, scrollRef, children }) {
         ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: spacing.lg + (footer ? 0 : bottom) },
-        ]}
+        contentContainerStyle={contentStyle}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -38,11 +35,3 @@ export default function FormScreen({ header, footer, scrollRef, children }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.sectionGap,
-    paddingHorizontal: spacing.screenGutter,
-  },
-});

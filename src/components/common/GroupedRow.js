@@ -4,7 +4,7 @@ import { radii, spacing } from '../../theme';
 import Divider from './Divider';
 
 /** One row of a virtualised list, drawn so that consecutive rows form a card. */
-export default function GroupedRow({ isFirst, isLast, dividerInset = 72, style, children }) {
+export default function GroupedRow({ isFirst, isLast, dividerInset = 72, children }) {
   const { colors } = useTheme();
   return (
     <View
@@ -13,7 +13,6 @@ export default function GroupedRow({ isFirst, isLast, dividerInset = 72, style, 
         isFirst && styles.first,
         isLast && styles.last,
         { backgroundColor: colors.card },
-        style,
       ]}
     >
       {!isFirst && <Divider inset={dividerInset} />}

@@ -8,12 +8,12 @@ import Card from './Card';
 const TITLE_WIDTHS = ['55%', '70%', '45%'];
 
 /** Placeholder rows for a list that is loading. */
-export default function ListSkeleton({ rowCount = 6, style }) {
+export default function ListSkeleton({ rowCount = 6 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fill = { backgroundColor: colors.surfaceMuted };
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')} aria-busy style={style}>
+    <Card accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
       {range(rowCount).map((rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           <View style={[styles.tile, fill]} />

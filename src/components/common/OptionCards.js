@@ -8,17 +8,13 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A single choice among side-by-side cards, each with a description. */
-export default function OptionCards({ options, value, onChange, label, style }) {
+export default function OptionCards({ options, value, onChange, label }) {
   const { colors } = useTheme();
   const isStacked = useIsNarrow(MIN_TWO_COLUMN_WIDTH);
   const selectedColors = { backgroundColor: colors.accentTint, borderColor: colors.accent };
   const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, !isStacked && styles.row, style]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isStacked && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -21,7 +21,7 @@ export default function SearchBar({
   const { colors } = useTheme();
   const hasFilters = filterCount > 0;
   return (
-    <View style={[styles.bar, { backgroundColor: colors.card }, style]}>
+    <View style={[styles.bar, { backgroundColor: colors.card }]}>
       <Icon name="search-outline" size={20} color="textSecondary" />
       <BareTextInput
         role="searchbox"

@@ -8,21 +8,14 @@ import Touchable from './Touchable';
 const TRACK_PADDING = 3;
 const MAX_FONT_SCALE = 1.3;
 
-export default function SegmentedControl({
-  options,
-  value,
-  onChange,
-  label,
-  isCompact = false,
-  style,
-}) {
+export default function SegmentedControl({ options, value, onChange, label, isCompact = false }) {
   const { colors } = useTheme();
   const hasEqualWidths = !isCompact && options.length === 2;
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

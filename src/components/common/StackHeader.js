@@ -6,7 +6,7 @@ import IconButton from './IconButton';
 import Text from './Text';
 
 /** The header of a pushed screen: Back (Close when `isModal`), the title, then `children`. */
-export default function StackHeader({ title, isModal = false, isLarge = false, onBack, children }) {
+export default function StackHeader({ title, isModal = false, isLarge = false, children }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -14,7 +14,7 @@ export default function StackHeader({ title, isModal = false, isLarge = false, o
       <IconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={onBack ?? goBack}
+        onPress={goBack}
       />
       <View style={styles.title}>
         {Boolean(title) && (

@@ -3,15 +3,10 @@ import { useServices } from '../../hooks/useServices';
 import ErrorNotice from './ErrorNotice';
 
 /** Explains why the server rejected the last change to `record`, if it did. */
-export default function SyncErrorNotice({ record, style }) {
+export default function SyncErrorNotice({ record }) {
   const { t } = useTranslation();
   const { sync } = useServices();
   return (
-    <ErrorNotice
-      error={record.syncError}
-      title={t('common.syncRejected')}
-      onRetry={sync.retry}
-      style={style}
-    />
+    <ErrorNotice error={record.syncError} title={t('common.syncRejected')} onRetry={sync.retry} />
   );
 }

@@ -4,7 +4,7 @@ import Chip from './Chip';
 import ChipScroller from './ChipScroller';
 
 /** Selects at most one of `tags`; pressing the selected tag clears the filter. */
-export default function TagFilterRow({ tags, value, onChange, style }) {
+export default function TagFilterRow({ tags, value, onChange }) {
   const { t } = useTranslation();
   // The selected tag stays listed after its last record is gone, so that it can be cleared.
   const listedTags = value ? addTag(tags, value) : tags;
@@ -12,7 +12,7 @@ export default function TagFilterRow({ tags, value, onChange, style }) {
     return null;
   }
   return (
-    <ChipScroller role="group" aria-label={t('common.tagInput.filterLabel')} style={style}>
+    <ChipScroller role="group" aria-label={t('common.tagInput.filterLabel')}>
       {listedTags.map((tag) => {
         const isSelected = Boolean(value) && hasTag([value], tag);
         return (

@@ -13,7 +13,7 @@ import TextField from './TextField';
  * Edits a list of tags. The text being typed is already part of `value`, so a form that is saved
  * while this field has focus keeps that tag, or shows its error.
  */
-export default function TagInput({ value, onChange, knownTags = [], error, style }) {
+export default function TagInput({ value, onChange, knownTags = [], error }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState({ text: '', tag: null });
   const committedTags = value.filter((tag) => tag !== draft.tag);
@@ -43,7 +43,7 @@ export default function TagInput({ value, onChange, knownTags = [], error, style
   }
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <TextField
         label={t('common.tags')}
         hint={t('common.countOfLimit', { used: value.length, limit: LIMITS.tagCount })}

@@ -6,7 +6,7 @@ import { EXPIRY_REMINDER_DAYS } from '../../domain/schemas/document';
 import { useDocumentReminder } from '../../hooks/documents/useDocumentReminder';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useNowMs, useTimeZone } from '../../hooks/useNow';
+import { useCurrentTime } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import ChipRow from '../common/ChipRow';
 import DateField from '../common/DateField';
@@ -20,7 +20,7 @@ const NO_REMINDER = 'none';
 export default function ExpiryFields({ control }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = { nowMs: useNowMs(), timeZone: useTimeZone() };
+  const now = useCurrentTime();
   const isStacked = useIsNarrow();
   const issueDate = useController({ control, name: 'issueDate', rules: { deps: 'expiryDate' } });
   const expiryDate = useController({ control, name: 'expiryDate' });

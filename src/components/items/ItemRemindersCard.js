@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { listReminders } from '../../domain/reminderOffsets';
-import { useCurrentTime } from '../../hooks/items/useCurrentTime';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useFormat } from '../../hooks/useFormat';
+import { useCurrentTime } from '../../hooks/useNow';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import { REMINDER_STYLE_ICONS } from './itemStyles';

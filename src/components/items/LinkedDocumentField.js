@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCurrentOccurrence } from '../../domain/itemOccurrence';
-import { useCurrentTime } from '../../hooks/items/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';

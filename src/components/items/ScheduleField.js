@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getAllDayChanges, getRepeatChanges, getTimedChanges } from '../../domain/itemDraft';
 import { ITEM_SCHEDULE_FIELDS, REPEAT_RULES } from '../../domain/schemas/item';
-import { useCurrentTime } from '../../hooks/items/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useNow';
 import Card from '../common/Card';
 import ColumnPair from '../common/ColumnPair';
 import Divider from '../common/Divider';

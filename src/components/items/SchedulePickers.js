@@ -6,7 +6,7 @@ import {
   replaceDate,
 } from '../../domain/itemDraft';
 import { getDatePart, getTimePart } from '../../domain/time';
-import { useCurrentTime } from '../../hooks/items/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useNow';
 import PickerSheet from '../common/PickerSheet';
 import TimeZoneSheet from './TimeZoneSheet';
 

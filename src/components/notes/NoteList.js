@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import { useCallback, useMemo } from 'react';
@@ -8,6 +7,7 @@ import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import SectionHeader from '../common/SectionHeader';
+import VirtualList from '../common/VirtualList';
 import NoteRow from './NoteRow';
 import PinnedNoteCard from './PinnedNoteCard';
 
@@ -72,15 +72,12 @@ export default function NoteList({ notes, isSearching, actions, placeholder }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...refreshProps}
     />

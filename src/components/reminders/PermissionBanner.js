@@ -5,7 +5,7 @@ import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
 import Notice from '../common/Notice';
 
 /** Explains why reminders cannot arrive, or that some did not. Renders nothing when all is well. */
-export default function PermissionBanner({ style }) {
+export default function PermissionBanner() {
   const { t } = useTranslation();
   const fixCheck = useCheckFix();
   const permission = useReminderStatus((state) => state.permission);
@@ -22,7 +22,6 @@ export default function PermissionBanner({ style }) {
         message={t('reminders.banner.message')}
         actionLabel={t(permission.canAskAgain ? 'reminders.banner.allow' : 'common.openSettings')}
         onAction={() => fixCheck('permission')}
-        style={style}
       />
     );
   }
@@ -35,7 +34,6 @@ export default function PermissionBanner({ style }) {
         message={t('reminders.banner.missedMessage')}
         actionLabel={t('reminders.banner.review')}
         onAction={() => router.navigate('/settings/reminders')}
-        style={style}
       />
     );
   }

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getLocalDate } from '../../domain/time';
 import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
 import { useUpcomingReminders } from '../../hooks/reminders/useUpcomingReminders';
 import { useFormat } from '../../hooks/useFormat';
 import { useTimeZone } from '../../hooks/useNow';
-import { spacing } from '../../theme';
-import GradientCard from '../common/GradientCard';
-import Text from '../common/Text';
+import SummaryCard from '../common/SummaryCard';
 
 function useSummaryTexts() {
   const { t } = useTranslation();
@@ -44,22 +41,6 @@ function useSummaryTexts() {
 }
 
 export default function ScheduleSummary() {
-  const { overline, title, message } = useSummaryTexts();
-  return (
-    <GradientCard style={styles.card}>
-      <Text variant="overline" color="heroLabel">
-        {overline}
-      </Text>
-      <Text variant="title" color="onGradient">
-        {title}
-      </Text>
-      <Text variant="bodySmall" color="onGradientMuted">
-        {message}
-      </Text>
-    </GradientCard>
-  );
+  const texts = useSummaryTexts();
+  return <SummaryCard {...texts} />;
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: spacing.lg },
-});

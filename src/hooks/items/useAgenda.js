@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { buildAgenda, filterAgenda, getAgendaSegment } from '../../domain/agenda';
 import { hasTag } from '../../domain/tags';
+import { useCurrentTime } from '../useNow';
 import { useLoadState, useRecords } from '../useRecords';
 import { useServices } from '../useServices';
 import { useTagFilter } from '../useTagFilter';
-import { useCurrentTime } from './useCurrentTime';
 
 /** Returns the filtered agenda, and the selected segment and tag with their setters. */
 export function useAgenda() {

@@ -4,8 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { createEditDraft, createItemDraft } from '../../domain/itemDraft';
 import { pickWritableFields } from '../../domain/recordTypes';
 import { ITEM_SCHEDULE_FIELDS, itemFormSchema } from '../../domain/schemas/item';
+import { useCurrentTime } from '../useNow';
 import { useServices } from '../useServices';
-import { useCurrentTime } from './useCurrentTime';
 
 /** Holds the form of `item`, or of a new item of `kind` when `item` is null. */
 export function useItemForm(item, kind) {

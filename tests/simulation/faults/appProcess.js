@@ -46,13 +46,13 @@ export function startAppProcess(world, phone) {
   /** Runs `write` after the disk's latency. A kill strikes before, during or after it. */
   async function writeToDisk(write, writePartially) {
     if (random.isChosen(disk.latencyRate)) {
-      await sleep(random.getInteger(1, random.pick([20, 400])));
+      await sleep(random.getInteger(1, random.pickValue([20, 400])));
     }
     await waitIfKilled();
     disk.writesUntilKill -= 1;
     if (disk.writesUntilKill === 0) {
       world.incrementCount('killAtWrite');
-      const writeLast = random.pick([null, writePartially, write]);
+      const writeLast = random.pickValue([null, writePartially, write]);
       await Promise.allSettled([writeLast?.()]);
       kill();
       return hangForever();

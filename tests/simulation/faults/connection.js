@@ -8,7 +8,7 @@ const MAX_DELAY_MS = 60_000;
 /** One phone's path to `server`. A request meets a fault with `world.getFaultRate(name)`. */
 export function createConnection(world, { phoneName, userId, network, getShownNote }) {
   const { random, server, oracle } = world;
-  const getLatencyMs = () => random.getInteger(1, random.pick([20, 20, 300, 2500]));
+  const getLatencyMs = () => random.getInteger(1, random.pickValue([20, 20, 300, 2500]));
   const getLateDelayMs = () => random.getInteger(CALL_TIMEOUT_MS, MAX_DELAY_MS);
 
   function createNetworkError() {
@@ -19,7 +19,7 @@ export function createConnection(world, { phoneName, userId, network, getShownNo
     if (!network.isOnline()) {
       throw createNetworkError();
     }
-    const fault = random.isChosen(world.getFaultRate(name)) ? random.pick(FAULTS) : null;
+    const fault = random.isChosen(world.getFaultRate(name)) ? random.pickValue(FAULTS) : null;
     world.incrementCount(fault ?? 'faultlessRequest');
     world.log(() => `${phoneName} sends ${label} ${fault ?? ''}`);
     async function deliverRequest(delayMs) {
@@ -36,7 +36,7 @@ export function createConnection(world, { phoneName, userId, network, getShownNo
       throw createNetworkError();
     }
     if (fault === 'duplicate') {
-      deliverRequest(random.pick([getLatencyMs, getLateDelayMs])());
+      deliverRequest(random.pickValue([getLatencyMs, getLateDelayMs])());
     }
     const outcome = await deliverRequest(
       fault === 'lateRequest' ? getLateDelayMs() : getLatencyMs(),

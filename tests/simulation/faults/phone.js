@@ -52,7 +52,11 @@ export function createPhone(world, { name, user, platformName }) {
       getShownNote: (id) =>
         phone.appServices.session.store.getState().account.recordStore.getRecord('note', id),
     }),
-    disk: { latencyRate: world.random.pick([0.02, 0.3, 0.9]), fullRate: 0, writesUntilKill: 0 },
+    disk: {
+      latencyRate: world.random.pickValue([0.02, 0.3, 0.9]),
+      fullRate: 0,
+      writesUntilKill: 0,
+    },
     appServices: null,
     services: null,
     openNote: null,

@@ -20,7 +20,7 @@ export function createSeededCrypto(random) {
           .toString('hex')
           .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
       async pbkdf2(password, salt, _iterations, keyBytes, digest, callback) {
-        await sleep(random.getInteger(0, random.pick([5, KEY_DERIVATION_MS])));
+        await sleep(random.getInteger(0, random.pickValue([5, KEY_DERIVATION_MS])));
         callback(null, nodeCrypto.pbkdf2Sync(password, salt, 1, keyBytes, digest));
       },
     },

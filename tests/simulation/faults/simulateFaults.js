@@ -1,4 +1,4 @@
-import { createRandom } from '../reminders/random';
+import { createRandom } from '../../support/random';
 import { createOperationPicker } from './operations';
 import { createOracle } from './oracle';
 import { readStorageText } from './oracle/decryption';
@@ -22,7 +22,7 @@ function createWorld(seed, writeTrace) {
   const world = {
     random,
     // Few records make concurrent edits of one record frequent.
-    maxRecordCount: random.pick([1, 1, 3]),
+    maxRecordCount: random.pickValue([1, 1, 3]),
     oracle: createOracle(),
     recipientUser: RECIPIENT,
     getFaultRate: () => 0,
@@ -38,8 +38,8 @@ function createWorld(seed, writeTrace) {
 
 /** Some runs fail only the calls that write, so that more of those get through the rest. */
 function pickFaultRates(random) {
-  const writeRate = random.pick([0.05, 0.2, 0.5]);
-  const otherRate = random.pick([0, 0.05, writeRate / 2]);
+  const writeRate = random.pickValue([0.05, 0.2, 0.5]);
+  const otherRate = random.pickValue([0, 0.05, writeRate / 2]);
   return (name) => (WRITE_CALL_PATTERN.test(name) ? writeRate : otherRate);
 }
 
@@ -67,7 +67,7 @@ function checkStorage({ oracle }, phone) {
 async function runOperations(world, devices) {
   const { random, oracle } = world;
   const pickOperation = createOperationPicker(world, devices);
-  const maxPauseMs = random.pick([1500, 6000, 30_000]);
+  const maxPauseMs = random.pickValue([1500, 6000, 30_000]);
   world.getFaultRate = pickFaultRates(random);
   let interruptedPhoneName = null;
   let operationCount = 0;
@@ -89,7 +89,7 @@ async function runOperations(world, devices) {
       checkStorage(world, phone);
     }
     oracle.assertNoViolation();
-    interruptedPhoneName = await pause(world, random.pick([30, 700, maxPauseMs]));
+    interruptedPhoneName = await pause(world, random.pickValue([30, 700, maxPauseMs]));
   }
 }
 

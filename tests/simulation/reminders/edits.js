@@ -28,25 +28,28 @@ const QUIET_HOURS = [
 ];
 
 function createSchedule(random, nowMs) {
-  const kind = random.pick(['task', 'task', 'event']);
+  const kind = random.pickValue(['task', 'task', 'event']);
   const allDay = random.isChosen(0.2);
-  const date = formatUtcDate(nowMs + random.getInteger(-3, random.pick([3, 20, 90])) * DAY_MS);
-  const timeZone = kind === 'event' && !allDay ? random.pick(TIME_ZONES) : null;
-  const repeat = random.pick(['none', 'none', 'none', 'daily', 'weekly', 'monthly']);
+  const date = formatUtcDate(nowMs + random.getInteger(-3, random.pickValue([3, 20, 90])) * DAY_MS);
+  const timeZone = kind === 'event' && !allDay ? random.pickValue(TIME_ZONES) : null;
+  const repeat = random.pickValue(['none', 'none', 'none', 'daily', 'weekly', 'monthly']);
   const startDate = repeat === 'monthly' && random.isChosen(0.5) ? '2026-12-31' : date;
-  const start = allDay ? startDate : `${startDate}T${random.pick(TIMES)}`;
+  const start = allDay ? startDate : `${startDate}T${random.pickValue(TIMES)}`;
   return { kind, allDay, repeat, start, end: null, startTimeZone: timeZone, endTimeZone: timeZone };
 }
 
 function createItemReminders(random) {
-  return { reminderOffsetsMin: random.pick(OFFSET_SETS), reminderStyle: random.pick(STYLES) };
+  return {
+    reminderOffsetsMin: random.pickValue(OFFSET_SETS),
+    reminderStyle: random.pickValue(STYLES),
+  };
 }
 
 function createExpiry(random, nowMs) {
   return {
-    expiryDate: formatUtcDate(nowMs + random.getInteger(1, random.pick([40, 400])) * DAY_MS),
-    expiryReminderDays: random.pick([null, 1, 7, 7, 30, 90, 180]),
-    reminderStyle: random.pick(STYLES),
+    expiryDate: formatUtcDate(nowMs + random.getInteger(1, random.pickValue([40, 400])) * DAY_MS),
+    expiryReminderDays: random.pickValue([null, 1, 7, 7, 30, 90, 180]),
+    reminderStyle: random.pickValue(STYLES),
   };
 }
 
@@ -56,8 +59,8 @@ export function applyRandomEdit({ records, recordStore, settings, clock }, rando
   const id = `record-${random.getInteger(0, 2 ** 31)}`;
   const items = recordStore.listRecords('item').sort((a, b) => a.id.localeCompare(b.id));
   const documents = recordStore.listRecords('document').sort((a, b) => a.id.localeCompare(b.id));
-  const item = random.pick(items);
-  const document = random.pick(documents);
+  const item = random.pickValue(items);
+  const document = random.pickValue(documents);
   const updateItem = (changes) => records.saveRecord('item', item.id, changes);
   const createItem = () =>
     records.saveRecord(
@@ -79,7 +82,7 @@ export function applyRandomEdit({ records, recordStore, settings, clock }, rando
       (() => records.saveRecord('document', id, buildDocumentFields(createExpiry(random, nowMs)))),
     document && (() => records.saveRecord('document', document.id, createExpiry(random, nowMs))),
     document && random.isChosen(0.4) && (() => records.deleteRecord('document', document.id)),
-    random.isChosen(0.3) && (() => settings.update(random.pick(QUIET_HOURS))),
+    random.isChosen(0.3) && (() => settings.update(random.pickValue(QUIET_HOURS))),
   ];
-  return random.pick(edits.filter(Boolean))();
+  return random.pickValue(edits.filter(Boolean))();
 }

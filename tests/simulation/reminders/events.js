@@ -7,7 +7,7 @@ const answeredDeliveries = new WeakSet();
 function openApp({ device, random }) {
   const { notifications } = device.dependencies;
   if (random.isChosen(0.1)) {
-    notifications.failNextCalls(random.pick(['schedule', 'cancel']), 1);
+    notifications.failNextCalls(random.pickValue(['schedule', 'cancel']), 1);
   }
   return device.runApp({ isForeground: true, isOnline: random.isChosen(0.7) }, async (services) => {
     for (let count = random.getInteger(0, 3); count > 0; count -= 1) {
@@ -33,7 +33,7 @@ async function pressAction({ device, random }) {
     return;
   }
   answeredDeliveries.add(delivery);
-  const action = delivery.category === 'task' ? random.pick(['done', 'snooze']) : 'snooze';
+  const action = delivery.category === 'task' ? random.pickValue(['done', 'snooze']) : 'snooze';
   const isForeground = device.platformName === 'ios';
   await device.runApp({ isForeground, isOnline: random.isChosen(0.7) }, async (services) => {
     if (action === 'snooze') {
@@ -66,7 +66,7 @@ async function receiveBackupPushes({ device, server }) {
 }
 
 async function changeTimeZone(context) {
-  context.device.dependencies.clock.setTimeZone(context.random.pick(TIME_ZONES));
+  context.device.dependencies.clock.setTimeZone(context.random.pickValue(TIME_ZONES));
   if (context.random.isChosen(0.6)) {
     await openApp(context);
   }

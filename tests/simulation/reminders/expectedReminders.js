@@ -10,7 +10,7 @@ const instants = new Map();
 export const formatUtcDate = (epochMs) => new Date(epochMs).toISOString().slice(0, 10);
 
 /** Returns 'YYYY-MM-DDTHH:mm' in `timeZone`. */
-export function readWallClock(epochMs, timeZone) {
+function readWallClock(epochMs, timeZone) {
   if (!formatters.has(timeZone)) {
     const options = { timeZone, dateStyle: 'short', timeStyle: 'short' };
     formatters.set(timeZone, new Intl.DateTimeFormat('sv-SE', options));

@@ -1,8 +1,8 @@
 import mergeWith from 'lodash/mergeWith';
+import { createRandom } from '../../support/random';
 import { createDevice } from './device';
 import { TIME_ZONES } from './edits';
 import { EVENTS } from './events';
-import { createRandom } from './random';
 import { createServer } from './server';
 
 const MINUTE_MS = 60_000;
@@ -12,7 +12,7 @@ function getIdleDurationMs(random) {
   if (random.isChosen(0.006)) {
     return random.getInteger(14, 35) * DAY_MS;
   }
-  return random.getInteger(1, random.pick([15, 120, 720, 1440])) * MINUTE_MS;
+  return random.getInteger(1, random.pickValue([15, 120, 720, 1440])) * MINUTE_MS;
 }
 
 /**
@@ -25,7 +25,7 @@ export async function simulateReminders({ seed, startDate = '2027-01-01', dayCou
   const random = createRandom(seed);
   const server = createServer();
   const devices = ['ios', 'android'].map((platformName) =>
-    createDevice({ platformName, nowMs: startMs, timeZone: random.pick(TIME_ZONES), server }),
+    createDevice({ platformName, nowMs: startMs, timeZone: random.pickValue(TIME_ZONES), server }),
   );
   let eventCount = 0;
   let elapsedMs = 0;
@@ -35,7 +35,7 @@ export async function simulateReminders({ seed, startDate = '2027-01-01', dayCou
     }
     while (elapsedMs < dayCount * DAY_MS) {
       eventCount += 1;
-      await random.pick(EVENTS)({ device: random.pick(devices), server, random });
+      await random.pickValue(EVENTS)({ device: random.pickValue(devices), server, random });
       const durationMs = getIdleDurationMs(random);
       devices.forEach((device) => device.advanceTime(durationMs));
       elapsedMs += durationMs;

@@ -7,7 +7,7 @@ import { createValues, runEdit } from './records';
 const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 function createPdf({ random, createSerial }) {
-  const sizeBytes = random.isChosen(0.06) ? random.pick([1, 4]) * FILE_CHUNK_BYTES + 99 : 300;
+  const sizeBytes = random.isChosen(0.06) ? random.pickValue([1, 4]) * FILE_CHUNK_BYTES + 99 : 300;
   const bytes = Buffer.alloc(sizeBytes, `%PDF-1.7 ${createSerial()} %%EOF\n`);
   return { name: 'scan.pdf', bytes, sha256: computeSha256(bytes) };
 }
@@ -19,7 +19,9 @@ export function listDocuments(phone) {
 /** Returns an operation that runs `operate` on one of the phone's documents that `isEligible`. */
 function withDocument(isEligible, operate) {
   return async (context) => {
-    const document = context.world.random.pick(listDocuments(context.phone).filter(isEligible));
+    const document = context.world.random.pickValue(
+      listDocuments(context.phone).filter(isEligible),
+    );
     if (document) {
       await operate(context, document);
     }
@@ -111,7 +113,7 @@ export const retryUpload = withDocument(
 export const shareDocument = withDocument(
   ({ fileKey }) => fileKey,
   ({ world, phone }, document) => {
-    const permission = world.random.pick(['view', 'edit', 'edit']);
+    const permission = world.random.pickValue(['view', 'edit', 'edit']);
     const input = { email: world.recipientUser.email, permission };
     phone.runAction(() => phone.services.sharing.grantAccess(document, input));
   },

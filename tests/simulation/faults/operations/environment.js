@@ -18,17 +18,17 @@ export function pullToRefresh({ phone }) {
 }
 
 export function skewClock({ world, phone }) {
-  const maxSkewMs = world.random.pick([600_000, 3 * DAY_MS]);
+  const maxSkewMs = world.random.pickValue([600_000, 3 * DAY_MS]);
   phone.dependencies.clock.setNowMs(Date.now() + world.random.getInteger(-maxSkewMs, maxSkewMs));
 }
 
 /** A nearly full disk refuses only some writes, which interrupts a sequence of them midway. */
 export function toggleFullDisk({ world, phone }) {
-  phone.disk.fullRate = phone.disk.fullRate > 0 ? 0 : world.random.pick([0, 0.2, 0.5, 1]);
+  phone.disk.fullRate = phone.disk.fullRate > 0 ? 0 : world.random.pickValue([0, 0.2, 0.5, 1]);
 }
 
 export function scheduleKill({ world, phone }) {
-  phone.disk.writesUntilKill = world.random.getInteger(1, world.random.pick([4, 40]));
+  phone.disk.writesUntilKill = world.random.getInteger(1, world.random.pickValue([4, 40]));
 }
 
 export function killApp({ phone }) {

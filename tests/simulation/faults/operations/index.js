@@ -57,15 +57,15 @@ function listWeightedNames(weightTables) {
 
 /** Returns a function that picks the next `{ phone, name, operate }` of a random workload. */
 export function createOperationPicker({ random }, { ownerPhones, recipientPhone }) {
-  const workload = random.pick(WORKLOADS);
+  const workload = random.pickValue(WORKLOADS);
   const ownerNames = listWeightedNames(workload);
   const recipientNames = listWeightedNames([FILE_WEIGHTS]);
   const recipientRate = workload.includes(SHARING_WEIGHTS) ? 0.25 : 0;
   return (preferredPhoneName) => {
     const phone =
       ownerPhones.find(({ name }) => name === preferredPhoneName) ??
-      (random.isChosen(recipientRate) ? recipientPhone : random.pick(ownerPhones));
-    const name = random.pick(phone === recipientPhone ? recipientNames : ownerNames);
+      (random.isChosen(recipientRate) ? recipientPhone : random.pickValue(ownerPhones));
+    const name = random.pickValue(phone === recipientPhone ? recipientNames : ownerNames);
     return { phone, name, operate: OPERATIONS[name] };
   };
 }

@@ -39,7 +39,7 @@ async function prepareEditor(context) {
   if (!phone.openNote) {
     const notes = sortBy(phone.listRecords('note'), 'id').slice(0, world.maxRecordCount);
     const isNew = notes.length === 0 || world.random.isChosen(0.05);
-    openEditor(context, isNew ? null : world.random.pick([notes[0], ...notes]).id);
+    openEditor(context, isNew ? null : world.random.pickValue([notes[0], ...notes]).id);
   }
   const { editor } = phone.openNote;
   const { noteId, isConcealed } = editor.store.getState();
@@ -89,7 +89,7 @@ export async function lockOpenNote({ world, phone }) {
     .map(({ body }) => body)
     .join();
   const markers = listMarkers(editor.store.getState().text);
-  const password = world.random.pick(NOTE_PASSWORDS);
+  const password = world.random.pickValue(NOTE_PASSWORDS);
   const options = { password, usesBiometrics: world.random.isChosen(0.3) };
   const { status } = await phone.runAction(() => editor.setLock(options));
   world.log(() => `${phone.name} locks note ${editor.store.getState().noteId}: ${status}`);

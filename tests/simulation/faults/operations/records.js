@@ -25,15 +25,15 @@ export async function runEdit({ world, phone }, address, changes, save) {
 }
 
 function pickRecord({ world, phone }, types) {
-  const type = world.random.pick(types);
+  const type = world.random.pickValue(types);
   const openNoteId = phone.openNote?.editor.store.getState().noteId;
   const records = phone.listRecords(type).filter(({ system, id }) => !system && id !== openNoteId);
-  return { type, record: world.random.pick(records) };
+  return { type, record: world.random.pickValue(records) };
 }
 
 export async function createRecord(context) {
   const { world, phone } = context;
-  const type = world.random.pick(['folder', 'item', 'item']);
+  const type = world.random.pickValue(['folder', 'item', 'item']);
   if (phone.listRecords(type).filter(({ system }) => !system).length < world.maxRecordCount) {
     const { records, crypto } = phone.services;
     const id = crypto.createId();
@@ -50,7 +50,7 @@ export async function editRecord(context) {
   const { type, record } = pickRecord(context, ['folder', 'document', 'document', 'item', 'item']);
   if (record) {
     const { id, revision } = record;
-    const [field, value] = world.random.pick(Object.entries(createValues(world, type)));
+    const [field, value] = world.random.pickValue(Object.entries(createValues(world, type)));
     await runEdit(context, { type, id, revision }, { [field]: value }, () =>
       phone.services.records.saveRecord(type, id, { [field]: value }),
     );

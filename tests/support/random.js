@@ -1,4 +1,4 @@
-/** Returns deterministic random functions for the 32-bit `seed` (Mulberry32). */
+/** Returns a deterministic generator (mulberry32) for `seed`. */
 export function createRandom(seed) {
   let state = seed >>> 0;
 
@@ -9,13 +9,12 @@ export function createRandom(seed) {
     return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
   }
 
-  /** Both `minimum` and `maximum` are inclusive. */
-  const getInteger = (minimum, maximum) =>
-    minimum + Math.floor(getFraction() * (maximum - minimum + 1));
+  /** Both `min` and `max` are inclusive. */
+  const getInteger = (min, max) => min + Math.floor(getFraction() * (max - min + 1));
 
   return {
     getInteger,
-    getBoolean: (probability) => getFraction() < probability,
+    isChosen: (probability) => getFraction() < probability,
     pickValue: (values) => values[getInteger(0, values.length - 1)],
   };
 }
