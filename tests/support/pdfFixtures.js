@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { serializePdf } from '../../dev/fakes/files/specimens';
 
 const PAGE_SIZE = { width: 400, height: 300 };
 export const COLORS = {
@@ -84,15 +85,7 @@ export function createPdf(pageContents, { password, paddingBytes = 0 } = {}) {
     ...[...pageContents, ' '.repeat(paddingBytes)].map(formatStream),
   ];
 
-  let body = '%PDF-1.4\n';
-  let xrefTable = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  objects.forEach((object, index) => {
-    xrefTable += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  });
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${encryption?.trailer ?? ''} >>`;
-  const text = `${body}${xrefTable}${trailer}\nstartxref\n${body.length}\n%%EOF\n`;
-  return new Uint8Array(Buffer.from(text, 'latin1'));
+  return new Uint8Array(Buffer.from(serializePdf(objects, encryption?.trailer), 'latin1'));
 }
 
 /** Returns a content stream that fills the page, or its left `width` points, with `color`. */

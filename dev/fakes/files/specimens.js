@@ -88,7 +88,8 @@ export function createHeicBytes({ width = 400, height = 300 } = {}) {
   );
 }
 
-function serializePdf(objects) {
+/** Returns a PDF as a Latin-1 string. The first of `objects` is its catalog. */
+export function serializePdf(objects, trailerEntries = '') {
   let content = '%PDF-1.4\n';
   const offsets = objects.map((object, index) => {
     const offset = content.length;
@@ -99,7 +100,7 @@ function serializePdf(objects) {
   const start = String(content.length).padStart(10, '0');
   return (
     `${content}xref\n0 ${size}\n0000000000 65535 f \n${offsets.join('')}` +
-    `trailer\n<< /Size ${size} /Root 1 0 R >>\nstartxref\n${start}\n%%EOF\n`
+    `trailer\n<< /Size ${size} /Root 1 0 R ${trailerEntries}>>\nstartxref\n${start}\n%%EOF\n`
   );
 }
 
