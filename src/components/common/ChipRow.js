@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import Chip, { CHIP_TARGET_PADDING } from './Chip';
 import ChipScroller from './ChipScroller';
 
-const MIN_EQUAL_COLUMNS_WIDTH = 385;
+const MIN_WIDTH_PER_EQUAL_COLUMN = 128;
 
 /** A choice among `options`: one scrolling row, or a grid of `columns`. */
 export default function ChipRow({
@@ -21,7 +21,9 @@ export default function ChipRow({
 }) {
   const { scrollRef, trackLayout } = useScrollToSelection(value);
   // Exactly `columns` chips fit. Where a label may not fit its column, the chip grows instead.
-  const widthProperty = useIsNarrow(MIN_EQUAL_COLUMNS_WIDTH) ? 'minWidth' : 'flexBasis';
+  const widthProperty = useIsNarrow(columns * MIN_WIDTH_PER_EQUAL_COLUMN)
+    ? 'minWidth'
+    : 'flexBasis';
   const columnStyle = columns && { flexGrow: 1, [widthProperty]: `${100 / columns - 3}%` };
   const chips = options.map(({ value: optionValue, ...chipProps }) => (
     <Chip

@@ -5,7 +5,7 @@ import { radii } from '../../theme';
 
 /** A determinate progress bar; `progress` runs from 0 to 1. */
 export default function ProgressBar({ progress, label, tone = 'accent', style }) {
-  const { colors, tones } = useTheme();
+  const { color } = useTheme().tones[tone];
   const percent = Math.round(clamp(progress ?? 0, 0, 1) * 100);
   return (
     <View
@@ -15,14 +15,17 @@ export default function ProgressBar({ progress, label, tone = 'accent', style })
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
+      style={[styles.bar, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].color }]} />
+      <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: color }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radii.pill, overflow: 'hidden' },
+  // Translucent, so that it shows on a tinted notice as well as on a card.
+  track: { opacity: 0.2 },
+  bar: { height: 6, borderRadius: radii.pill, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: radii.pill },
 });

@@ -100,6 +100,7 @@ const listScenes = [
     name: 'documents-folder-invalid',
     async prepare(app) {
       await clickControl(app, 'New folder');
+      await app.waitUntilSettled();
       await app.page.getByRole('textbox', { name: 'Folder name' }).fill('Travel');
       await clickControl(app, 'Create folder');
     },
@@ -156,7 +157,12 @@ const formScenes = [
 ];
 
 const detailScenes = [
-  { name: 'document-detail', path: '/document/passport', hasSmallVariant: true },
+  {
+    name: 'document-detail',
+    path: '/document/passport',
+    hasSmallVariant: true,
+    prepare: ({ page }) => page.getByText('Shared with Sam').waitFor(),
+  },
   { name: 'document-detail-linked-event', path: '/document/boarding-pass' },
   { name: 'document-detail-expired', path: '/document/driving-licence' },
   {

@@ -33,7 +33,7 @@ export default {
   countOfLimit: '{{used}} of {{limit}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  syncRejected: 'Saved on this phone, but not synced',
+  syncRejected: 'Saved here, but not synced',
   search: { clear: 'Clear search', filter: 'Filter', filterWithCount: 'Filter, {{count}} active' },
   dateField: { date: 'Add date', time: 'Add time' },
   tagInput: { placeholder: 'Add a tag', addNamed: 'Add tag {{tag}}', filterLabel: 'Filter by tag' },

@@ -89,7 +89,7 @@ export default {
     create: 'Create folder',
     delete: 'Delete folder',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'Its documents are kept and move to Other.',
+    deleteMessage: 'Its documents move to Other.',
   },
   form: {
     editTitle: 'Edit document',
