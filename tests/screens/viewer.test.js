@@ -183,3 +183,19 @@ test('says so when the document does not exist', async () => {
 
   expect(await screen.findByText('Document not found')).toBeOnTheScreen();
 });
+
+test('decrypts the preview of a pinned card before it is pressed, and no other', async () => {
+  const documents = [];
+  const app = await launchApp({
+    async prepare(device) {
+      device.setOnline(false);
+      documents.push(await addDocument(device, PINNED_DOCUMENTS[0]), await addDocument(device, {}));
+    },
+  });
+  const [pinnedKey, otherKey] = documents.map(({ local }) => local.upload.previewKey);
+  const { files } = app.getServices();
+
+  await waitFor(() => expect(files.getLoadedImageUri(pinnedKey)).not.toBeNull());
+
+  expect(files.getLoadedImageUri(otherKey)).toBeNull();
+});

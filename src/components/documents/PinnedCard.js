@@ -7,6 +7,7 @@ import { removeSeparators } from '../../domain/searchText';
 import { countDaysBetween } from '../../domain/time';
 import { useExpiryLabel } from '../../hooks/documents/useExpiryLabel';
 import { useLinkedOccurrences } from '../../hooks/documents/useLinkedOccurrences';
+import { usePreloadedPreview } from '../../hooks/files/usePreloadedPreview';
 import { useFormat } from '../../hooks/useFormat';
 import { useCurrentDate } from '../../hooks/useNow';
 import { radii, sizes, spacing } from '../../theme';
@@ -28,6 +29,7 @@ function PinnedCard({ document, onShowActions }) {
   const expiry = useExpiryLabel(document.expiryDate);
   const nextEvent = useLinkedOccurrences(document.id).find(({ item }) => item.kind === 'event');
   const { icon, cardIcon = icon, gradient } = DOCUMENT_TYPE_STYLES[document.type];
+  usePreloadedPreview(document);
 
   function getCaption() {
     if (expiry.status === 'expired') {
