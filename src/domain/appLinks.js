@@ -2,7 +2,7 @@ const OAUTH_REDIRECT_PATTERN = /^\/oauthredirect\b/;
 const NON_RESUMABLE_PATTERN = /^\/(sign-in)?([?#]|$)/;
 
 /** Returns the in-app path of `url`: `valise://item/1` and `/item/1` both give `/item/1`. */
-function getLinkPath(url) {
+export function getLinkPath(url) {
   return `/${url.replace(/^[a-z][a-z0-9+.-]*:/i, '').replace(/^\/+/, '')}`;
 }
 
@@ -20,4 +20,9 @@ export function getResumablePath(url) {
 /** Returns the in-app path of the full-screen viewer of an own or shared document. */
 export function getViewerPath(documentId) {
   return `/document/viewer?id=${documentId}`;
+}
+
+/** Returns whether `path` is a screen above the tabs. A tab's path has one segment. */
+export function isStackPath(path) {
+  return /^\/[\w-]+\/[\w-]/.test(path);
 }

@@ -53,6 +53,12 @@ describe('sign-in', () => {
 });
 
 describe('links', () => {
+  function openLink(url) {
+    return act(async () => {
+      Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url }));
+    });
+  }
+
   it('resumes the launch link after sign-in, above the Documents tab', async () => {
     const app = await launchApp({ isSignedIn: false, url: '/settings/privacy' });
 
@@ -67,15 +73,23 @@ describe('links', () => {
     Linking.addEventListener.mockClear();
     await launchApp({ isSignedIn: false });
     await screen.findByRole('button', { name: 'Continue with Google' });
-    await act(async () => {
-      Linking.addEventListener.mock.calls.forEach(([, listener]) =>
-        listener({ url: 'valise://settings/privacy' }),
-      );
-    });
+    await openLink('valise://settings/privacy');
 
     await pressControl('Continue with Google');
 
     expect(await findHeading('Your data and privacy')).toBeOnTheScreen();
+  });
+
+  it('goes back to Documents from a link that arrived on another tab', async () => {
+    Linking.addEventListener.mockClear();
+    const app = await launchApp({ url: '/settings' });
+    await findHeading('Settings');
+    await openLink('valise://settings/privacy');
+    await findHeading('Your data and privacy');
+
+    await pressControl('Back');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   it('goes back from an unknown link to the Documents tab', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFirstTabBeneathLinks } from '../../hooks/shell/useFirstTabBeneathLinks';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme';
 import Icon from '../common/Icon';
@@ -11,6 +12,7 @@ import StorageNotice from './StorageNotice';
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useFirstTabBeneathLinks(navigation);
 
   function selectTab(route, isSelected) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
