@@ -42,8 +42,11 @@ async function captureScene(openScene, scene, colorSchemes) {
     await emulateFontScale(app.page, LARGE_FONT_SCALE);
     await captureVariant('-large-text', ['light']);
   }
-  console.log([scene.name, ...app.errors].join('\n  '));
   await app.close();
+  if (app.errors.length > 0 && !scene.isErrorExpected) {
+    throw new Error(app.errors.join('\n'));
+  }
+  console.log(scene.name);
   return paths;
 }
 

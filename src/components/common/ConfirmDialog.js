@@ -50,20 +50,20 @@ export default function ConfirmDialog({
               </Text>
             )}
             {children}
-            <ButtonRow style={styles.buttons}>
-              <Button
-                variant="secondary"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={() => onCancel()}
-              />
-              <Button
-                variant={isDestructive ? 'danger' : 'primary'}
-                label={confirmLabel}
-                isLoading={isLoading}
-                onPress={() => onConfirm()}
-              />
-            </ButtonRow>
           </ScrollView>
+          <ButtonRow style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onCancel()}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={() => onConfirm()}
+            />
+          </ButtonRow>
         </Animated.View>
       </View>
     </Overlay>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
     overflow: 'hidden',
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.xxl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xxl },
   icon: { alignSelf: 'center', width: 56, height: 56, marginBottom: spacing.xs },
-  buttons: { marginTop: spacing.md },
+  buttons: { padding: spacing.xl },
 });

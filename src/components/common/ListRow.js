@@ -59,7 +59,7 @@ export default function ListRow({
             <Text
               variant="bodyStrong"
               color={isDestructive ? 'danger' : 'textPrimary'}
-              numberOfLines={isStacked ? titleLines + 1 : titleLines}
+              numberOfLines={isStacked && titleLines > 0 ? titleLines + 1 : titleLines}
             >
               {title}
             </Text>

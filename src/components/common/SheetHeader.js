@@ -17,7 +17,12 @@ export default function SheetHeader({ title, subtitle, leading, onClose }) {
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </Text>
           )}

@@ -66,6 +66,7 @@ export const scenes = [
   },
   {
     name: 'shell-crash',
+    isErrorExpected: true,
     async prepare({ page, evaluate }) {
       await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none; }' });
       await evaluate(({ recordStore }) => recordStore.state.setState({ unreadableIds: null }));
