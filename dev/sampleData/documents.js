@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { addDays, addMonths } from '../../src/domain/time';
+import { buildDocumentFields } from '../recordFields';
 
 const PDF = 'application/pdf';
 const JPEG = 'image/jpeg';
@@ -9,19 +10,7 @@ const formatDate = (date) => dayjs(date).format('D MMM YYYY').toUpperCase();
 
 function buildDocument(fields, mimeType, pages) {
   return {
-    fields: {
-      type: 'other',
-      folderId: 'other',
-      tags: [],
-      docNumber: null,
-      issueDate: null,
-      expiryDate: null,
-      expiryReminderDays: null,
-      reminderStyle: 'gentle',
-      notes: '',
-      pinnedAt: null,
-      ...fields,
-    },
+    fields: buildDocumentFields({ type: 'other', folderId: 'other', ...fields }),
     file: { mimeType, pages },
   };
 }

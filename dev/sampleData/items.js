@@ -1,27 +1,17 @@
 import { addDays } from '../../src/domain/time';
+import { buildItemFields } from '../recordFields';
 
 export const HOME_TIME_ZONE = 'Europe/London';
 export const FLIGHT_ITEM_ID = 'flight-to-lisbon';
 
 function buildTask(title, start, fields) {
-  return {
-    kind: 'task',
+  return buildItemFields({
     title,
-    description: '',
     start,
-    end: null,
     allDay: start?.length === 'YYYY-MM-DD'.length,
-    startTimeZone: null,
-    endTimeZone: null,
-    repeat: 'none',
     reminderOffsetsMin: start ? [10] : [],
-    reminderStyle: 'gentle',
-    tags: [],
-    linkedDocumentId: null,
-    state: 'open',
-    lastCompletedOccurrence: null,
     ...fields,
-  };
+  });
 }
 
 function buildEvent(title, start, end, fields) {

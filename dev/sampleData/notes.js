@@ -1,8 +1,9 @@
-import { NO_LOCK_FIELDS, NOTE_KDF, NOTE_SALT_BYTES } from '../../src/domain/noteLock';
+import { NOTE_KDF, NOTE_SALT_BYTES } from '../../src/domain/noteLock';
 import { SAMPLE_NOTE_PASSWORD } from '../accounts/testAccounts';
+import { buildNoteFields } from '../recordFields';
 
 function buildNote(title, body, fields) {
-  return { title, body, ...NO_LOCK_FIELDS, tags: [], pinnedAt: null, conflictOf: null, ...fields };
+  return buildNoteFields({ title, body, ...fields });
 }
 
 async function lockNote(crypto, note) {

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { buildItemFields } from '../../tests/support/recordFields';
+import { buildItemFields } from '../../dev/recordFields';
 import { buildAgenda, filterAgenda, getAgendaSections, selectFirstAgendaIds } from './agenda';
 import { addDays } from './time';
 

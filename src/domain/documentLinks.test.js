@@ -1,4 +1,4 @@
-import { buildItemFields } from '../../tests/support/recordFields';
+import { buildItemFields } from '../../dev/recordFields';
 import { listLinkedOccurrences } from './documentLinks';
 
 test('open tasks and unfinished events of a document are listed soonest first', () => {

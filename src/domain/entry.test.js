@@ -1,8 +1,4 @@
-import {
-  buildDocumentFields,
-  buildItemFields,
-  buildNoteFields,
-} from '../../tests/support/recordFields';
+import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../dev/recordFields';
 import {
   applyEdit,
   createEntry,

@@ -1,4 +1,4 @@
-import { buildNoteFields } from '../../tests/support/recordFields';
+import { buildNoteFields } from '../../dev/recordFields';
 import { filterNotes, getNotePreview, sortNotes } from './noteList';
 
 const buildNote = (id, fields) => ({

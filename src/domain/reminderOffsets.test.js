@@ -1,4 +1,4 @@
-import { buildItemFields } from '../../tests/support/recordFields';
+import { buildItemFields } from '../../dev/recordFields';
 import { addOffset, customOffsetSchema, listReminders, splitOffset } from './reminderOffsets';
 
 const NOW = { nowMs: Date.parse('2027-01-10T14:10:00Z'), timeZone: 'UTC' };

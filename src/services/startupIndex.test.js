@@ -1,5 +1,5 @@
+import { buildDocumentFields } from '../../dev/recordFields';
 import { createTestAccount } from '../../tests/support/createTestAccount';
-import { buildDocumentFields } from '../../tests/support/recordFields';
 import { STARTUP_IDS_VALUE } from '../store/recordStore';
 import { createStartupIndexServices } from './startupIndex';
 

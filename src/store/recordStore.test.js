@@ -1,5 +1,5 @@
+import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { createTestAccount } from '../../tests/support/createTestAccount';
-import { buildDocumentFields, buildItemFields } from '../../tests/support/recordFields';
 import { STARTUP_IDS_VALUE } from './recordStore';
 
 const DOCUMENT_KEY = 'valise/user-1/document/passport';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../dev/recordFields';
 import { launchApp } from '../support/launchApp';
-import { buildDocumentFields, buildItemFields, buildNoteFields } from '../support/recordFields';
 
 async function saveSyncedRecords(device) {
   const { records, sync } = device.getServices();

@@ -1,4 +1,4 @@
-import { buildItemFields } from '../support/recordFields';
+import { buildItemFields } from '../../dev/recordFields';
 import { createSignedInDevice, createTestDevice } from '../support/createTestDevice';
 
 test('the Firebase session survives a restart', async () => {

@@ -1,9 +1,9 @@
 import { createFakeMediaAdapters } from '../../dev/fakes/files/mediaStore';
 import { createPdfBytes } from '../../dev/fakes/files/specimens';
+import { buildDocumentFields } from '../../dev/recordFields';
 import { FILE_CHUNK_BYTES } from '../../src/domain/limits';
 import { createTestDevice } from '../support/createTestDevice';
 import { computeSha256 } from '../support/files/readFile';
-import { buildDocumentFields } from '../support/recordFields';
 
 const bytes = createPdfBytes({ sizeBytes: 2 * FILE_CHUNK_BYTES + 100 });
 

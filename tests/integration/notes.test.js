@@ -1,3 +1,4 @@
+import { buildNoteFields } from '../../dev/recordFields';
 import { filterNotes, getNotePreview } from '../../src/domain/noteList';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createTestDevice } from '../support/createTestDevice';
@@ -8,7 +9,6 @@ import {
   readLockedText,
   saveLockedNote,
 } from '../support/notes';
-import { buildNoteFields } from '../support/recordFields';
 import { waitUntil } from '../support/waitUntil';
 
 const NOTE_ID = 'trip';

@@ -1,5 +1,5 @@
+import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { createTestDevice } from '../support/createTestDevice';
-import { buildDocumentFields, buildItemFields } from '../support/recordFields';
 import { waitUntil } from '../support/waitUntil';
 
 /** Two phones of one account that both have a document and a task. */

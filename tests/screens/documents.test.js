@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createJpegBytes } from '../../dev/fakes/files/specimens';
+import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { DAY_MS } from '../../src/domain/time';
 import {
   chooseDate,
@@ -9,7 +10,6 @@ import {
   uploadDocument,
 } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
-import { buildDocumentFields, buildItemFields } from '../support/recordFields';
 import { pressControl, resumeApp, typeText } from '../support/screenSteps';
 
 const NOW_MS = Date.parse('2027-01-10T14:00:00Z');

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildNoteFields } from '../../dev/recordFields';
 import { LIMITS } from '../../src/domain/limits';
 import { launchApp } from '../support/launchApp';
 import { NOTE_PASSWORD, saveLockedNote } from '../support/notes';
-import { buildNoteFields } from '../support/recordFields';
 import { pressControl, runRowAction, typeText } from '../support/screenSteps';
 
 const SECRET_TEXT = 'Door 2741';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { buildDocumentFields } from '../../dev/recordFields';
 import { getTheme } from '../../src/theme';
 import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
-import { buildDocumentFields } from '../support/recordFields';
 import { pressControl } from '../support/screenSteps';
 
 jest.mock('expo-linking', () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { HOUR_MS } from '../../src/domain/time';
 import { addReminder } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
-import { buildDocumentFields, buildItemFields } from '../support/recordFields';
 import { pickValue, pressControl, runRowAction, typeText } from '../support/screenSteps';
 
 const NOW_MS = Date.parse('2027-01-10T14:10:00Z');

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
+import { buildItemFields, buildNoteFields } from '../../dev/recordFields';
 import { FILE_CHUNK_BYTES, LIMITS } from '../../src/domain/limits';
 import { HOUR_MS } from '../../src/domain/time';
-import { buildItemFields, buildNoteFields } from '../support/recordFields';
 import { dumpDatabase, restoreDatabase, writeDocuments } from './support/database';
 import { createScenario } from './support/scenario';
 import {

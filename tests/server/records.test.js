@@ -1,9 +1,9 @@
 import pick from 'lodash/pick';
 import range from 'lodash/range';
+import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../dev/recordFields';
 import { MAX_PAGE_BYTES, MAX_PAGE_CHANGE_COUNT } from '../../functions/src/records/listChanges';
 import { ITEM_SCHEDULE_FIELDS } from '../../src/domain/schemas/item';
 import { NOTE_CONTENT_FIELDS } from '../../src/domain/schemas/note';
-import { buildDocumentFields, buildItemFields, buildNoteFields } from '../support/recordFields';
 import { expectConsistentDatabase, writeDocuments } from './support/database';
 import { recordQueries } from './support/recordQueries';
 import { createTestServer, expectRefusal, START_TIME } from './support/testServer';

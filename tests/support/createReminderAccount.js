@@ -1,6 +1,6 @@
+import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { createReminderServices } from '../../src/services/reminders';
 import { createTestAccount } from './createTestAccount';
-import { buildDocumentFields, buildItemFields } from './recordFields';
 
 /** Starts the reminder services with permission granted, at `now` (a UTC wall clock). */
 export async function createReminderAccount({ now = '2027-03-01T06:00', ...options } = {}) {

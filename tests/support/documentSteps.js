@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDocumentWithFile } from '../../dev/fakes/files/addDocumentWithFile';
 import { createPdfBytes } from '../../dev/fakes/files/specimens';
-import { buildDocumentFields } from './recordFields';
+import { buildDocumentFields } from '../../dev/recordFields';
 import { pickValue, pressControl } from './screenSteps';
 
 /** Sets the date field `label`, in the iOS sheet or the Android dialog. */

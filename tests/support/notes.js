@@ -1,4 +1,4 @@
-import { buildNoteFields } from './recordFields';
+import { buildNoteFields } from '../../dev/recordFields';
 
 export const NOTE_PASSWORD = 'correct horse';
 

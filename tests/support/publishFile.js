@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getFunctionsEmulatorUrl } from '../../dev/emulatorProxy';
+import { buildDocumentFields } from '../../dev/recordFields';
 import { saveRecords, uploadFile } from '../../dev/sampleData';
 import { detectMimeType } from '../../src/domain/fileType';
-import { buildDocumentFields } from './recordFields';
 
 /**
  * Saves a document with the file `bytes` through the callables of `client`, and creates a 1-day

@@ -1,16 +1,4 @@
-const DEFAULT_FIELDS = {
-  title: 'Passport',
-  type: 'passport',
-  folderId: 'identity',
-  tags: [],
-  docNumber: null,
-  issueDate: null,
-  expiryDate: null,
-  expiryReminderDays: null,
-  reminderStyle: 'gentle',
-  notes: '',
-  pinnedAt: null,
-};
+import { buildDocumentFields } from '../../recordFields';
 
 /** Imports `file` ({ name, bytes }) as the form does and returns its upload for `documentId`. */
 export async function buildUploadFromFile(services, file, { ownerId, documentId }) {
@@ -28,6 +16,6 @@ export async function addDocumentWithFile(services, fields, file) {
     ownerId: services.user.id,
     documentId,
   });
-  const changes = { ...DEFAULT_FIELDS, ...fields };
+  const changes = buildDocumentFields(fields);
   return services.records.saveRecord('document', documentId, changes, { local: { upload } });
 }

@@ -1,4 +1,4 @@
-import { buildItemFields } from '../../../tests/support/recordFields';
+import { buildItemFields } from '../../../dev/recordFields';
 import { itemFormSchema, itemSchema } from './item';
 
 const FLIGHT = {

@@ -1,5 +1,5 @@
+import { buildDocumentFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
-import { buildDocumentFields } from '../../../tests/support/recordFields';
 import { createDocumentServices } from '.';
 
 async function createAccountWithPins(fieldList) {

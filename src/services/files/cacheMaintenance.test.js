@@ -1,8 +1,8 @@
 import { buildUploadFromFile } from '../../../dev/fakes/files/addDocumentWithFile';
 import { createPdfBytes } from '../../../dev/fakes/files/specimens';
+import { buildItemFields } from '../../../dev/recordFields';
 import { createFileAccount } from '../../../tests/support/files/createFileAccount';
 import { readFileSha256 } from '../../../tests/support/files/readFile';
-import { buildItemFields } from '../../../tests/support/recordFields';
 import { waitUntil } from '../../../tests/support/waitUntil';
 import { listFileKeys } from '../../domain/documentFile';
 

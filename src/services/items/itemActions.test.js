@@ -1,5 +1,5 @@
+import { buildItemFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
-import { buildItemFields } from '../../../tests/support/recordFields';
 import { getDueOccurrence } from '../../domain/recurrence';
 import { createItemServices } from '.';
 

@@ -1,3 +1,4 @@
+import { buildNoteFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
 import {
   NOTE_PASSWORD,
@@ -6,7 +7,6 @@ import {
   readLockedText,
   saveLockedNote,
 } from '../../../tests/support/notes';
-import { buildNoteFields } from '../../../tests/support/recordFields';
 import { waitUntil } from '../../../tests/support/waitUntil';
 import { LIMITS } from '../../domain/limits';
 import { createNoteServices } from '.';

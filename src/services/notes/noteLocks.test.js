@@ -1,6 +1,6 @@
+import { buildNoteFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
 import { NOTE_PASSWORD, openUnlockedEditor, saveLockedNote } from '../../../tests/support/notes';
-import { buildNoteFields } from '../../../tests/support/recordFields';
 import { DAY_MS } from '../../domain/time';
 import { createNoteServices } from '.';
 

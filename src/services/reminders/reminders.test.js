@@ -1,3 +1,4 @@
+import { buildItemFields } from '../../../dev/recordFields';
 import {
   advanceTo,
   createReminderAccount,
@@ -5,7 +6,6 @@ import {
   saveDocument,
   saveItem,
 } from '../../../tests/support/createReminderAccount';
-import { buildItemFields } from '../../../tests/support/recordFields';
 import { PLANNING_DELAY_MS, RETRY_DELAY_MS } from './reminders';
 
 const START = '2027-03-01T08:00';

@@ -1,5 +1,5 @@
 import { createFakeDependencies } from '../../../dev/fakes';
-import { buildDocumentFields } from '../../../tests/support/recordFields';
+import { buildDocumentFields } from '../../../dev/recordFields';
 import { AppError } from '../../domain/errors';
 import { createAppServices } from '../createAppServices';
 

@@ -1,5 +1,5 @@
+import { buildNoteFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
-import { buildNoteFields } from '../../../tests/support/recordFields';
 
 const NOTE = {
   ...buildNoteFields({ body: 'Lisbon' }),

@@ -1,4 +1,4 @@
-import { buildNoteFields } from '../../support/recordFields';
+import { buildNoteFields } from '../../../dev/recordFields';
 import { failCalls } from '../documentSceneSteps';
 
 const NOTES_PATH = '/notes';

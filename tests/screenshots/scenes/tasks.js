@@ -1,5 +1,5 @@
+import { buildItemFields } from '../../../dev/recordFields';
 import { addDays } from '../../../src/domain/time';
-import { buildItemFields } from '../../support/recordFields';
 
 const LONG_TITLE =
   'Collect the certified translation of the birth certificate from the consulate before the residence permit appointment';

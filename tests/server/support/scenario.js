@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
+import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../../dev/recordFields';
 import { CALLABLES } from '../../../functions/src/callables';
 import { DAY_MS } from '../../../src/domain/time';
-import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../support/recordFields';
 import { buildChunkInput, buildFile, buildReplaceInput } from './testServer';
 
 /**

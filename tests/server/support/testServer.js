@@ -2,11 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { buildDocumentFields } from '../../../dev/recordFields';
 import { invokeCallable } from '../../../functions/src/callables';
 import { JOBS } from '../../../functions/src/jobs';
 import { FILE_CHUNK_BYTES } from '../../../src/domain/limits';
 import { RECORD_TYPES } from '../../../src/domain/recordTypes';
-import { buildDocumentFields } from '../../support/recordFields';
 
 export const START_TIME = '2027-06-01T12:00:00.000Z';
 

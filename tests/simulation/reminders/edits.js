@@ -1,5 +1,5 @@
+import { buildDocumentFields, buildItemFields } from '../../../dev/recordFields';
 import { getCompletionChanges, getReopenChanges } from '../../../src/domain/recurrence';
-import { buildDocumentFields, buildItemFields } from '../../support/recordFields';
 import { formatUtcDate } from './expectedReminders';
 
 const DAY_MS = 86_400_000;

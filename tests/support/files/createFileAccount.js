@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addDocumentWithFile } from '../../../dev/fakes/files/addDocumentWithFile';
 import { createFakeMediaAdapters } from '../../../dev/fakes/files/mediaStore';
 import { createJpegBytes, createPdfBytes } from '../../../dev/fakes/files/specimens';
+import { buildDocumentFields } from '../../../dev/recordFields';
 import { detectMimeType } from '../../../src/domain/fileType';
 import { createFileServices } from '../../../src/services/files';
 import { TEST_USER, createTestAccount } from '../createTestAccount';
-import { buildDocumentFields } from '../recordFields';
 
 const NOW_MS = Date.parse('2027-06-15T12:00:00Z');
 const CREATED_AT = new Date(NOW_MS).toISOString();

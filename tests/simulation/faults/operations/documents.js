@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { buildUploadFromFile } from '../../../../dev/fakes/files/addDocumentWithFile';
+import { buildDocumentFields } from '../../../../dev/recordFields';
 import { FILE_CHUNK_BYTES } from '../../../../src/domain/limits';
-import { buildDocumentFields } from '../../../support/recordFields';
 import { createValues, runEdit } from './records';
 
 const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');

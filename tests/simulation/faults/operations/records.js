@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { buildItemFields } from '../../../support/recordFields';
+import { buildItemFields } from '../../../../dev/recordFields';
 import { sleep } from '../virtualTime';
 
 const createText = ({ createSerial }) => `text-${createSerial()}`;
