@@ -12,6 +12,7 @@ export default function TaskCheckbox({ label, isChecked, isOverdue, onPress, sty
 
   return (
     <Touchable
+      testID="task-checkbox"
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
