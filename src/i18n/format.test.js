@@ -49,9 +49,9 @@ describe('quantities', () => {
   });
 
   it.each([
-    [1, '1 KB'],
-    [1_887_437, '1.8 MB'],
-    [2 ** 31, '2 GB'],
+    [1, '1\u00a0KB'],
+    [1_887_437, '1.8\u00a0MB'],
+    [2 ** 31, '2\u00a0GB'],
   ])('shows %i bytes as %s', (byteCount, expected) => {
     expect(format.formatFileSize(byteCount)).toBe(expected);
   });

@@ -1,6 +1,8 @@
 /** Runs in the page. Scales the present and future text as a phone's text size setting does. */
 function applyFontScale(fontScale) {
-  const scaledElements = new WeakSet();
+  const scaledFontSizes = new WeakMap();
+  // React overwrites the inline size when a text changes its variant.
+  const isScaled = (element) => scaledFontSizes.get(element) === element.style.fontSize;
   const getFiber = (element) =>
     element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
 
@@ -20,15 +22,15 @@ function applyFontScale(fontScale) {
     const elements = [...document.querySelectorAll('#root *')];
     // Every size is read before any is written, because nested text inherits its size.
     const updates = elements
-      .filter((element) => !scaledElements.has(element) && getTextScale(element) !== 1)
+      .filter((element) => !isScaled(element) && getTextScale(element) !== 1)
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const scaleLength = (length) => `${parseFloat(length) * getTextScale(element)}px`;
         return [element, { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) }];
       });
     for (const [element, style] of updates) {
-      scaledElements.add(element);
       Object.assign(element.style, style);
+      scaledFontSizes.set(element, element.style.fontSize);
     }
   }
 
@@ -51,7 +53,11 @@ function applyFontScale(fontScale) {
   updateWindowDimensions(root[containerKey].stateNode.current);
   requestAnimationFrame(() => {
     scaleText();
-    new MutationObserver(scaleText).observe(root, { childList: true, subtree: true });
+    new MutationObserver(scaleText).observe(root, {
+      childList: true,
+      subtree: true,
+      attributeFilter: ['style'],
+    });
   });
 }
 

@@ -44,6 +44,8 @@ export default function Toast({ message, isError = false, onUndo, onDismiss }) {
   );
 }
 
+const darkColors = getTheme({ isDark: true }).colors;
+
 const styles = StyleSheet.create({
   toast: {
     ...shadows.fab,
@@ -53,8 +55,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.buttonHeight,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: darkColors.outline,
     borderRadius: radii.pinnedCard,
-    backgroundColor: getTheme({ isDark: true }).colors.surfaceMuted,
+    backgroundColor: darkColors.surfaceMuted,
   },
   passive: { paddingRight: spacing.lg },
   message: { flex: 1, paddingVertical: spacing.md },

@@ -30,7 +30,13 @@ export default function ViewerHeader({ document }) {
       {document && (
         <>
           <View style={styles.heading}>
-            <Text variant="heading" role="heading" align="center" numberOfLines={1}>
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={1.4}
+              role="heading"
+              align="center"
+              numberOfLines={1}
+            >
               {document.title}
             </Text>
             <FileStateLabel document={document} variant="inline" />

@@ -56,8 +56,8 @@ export default {
     hours: '{{count}} h',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    kilobytes: '{{size}} KB',
-    megabytes: '{{size}} MB',
-    gigabytes: '{{size}} GB',
+    kilobytes: '{{size}}\u00a0KB',
+    megabytes: '{{size}}\u00a0MB',
+    gigabytes: '{{size}}\u00a0GB',
   },
 };
