@@ -136,6 +136,7 @@ const formScenes = [
   },
   {
     name: 'document-form-save-failed',
+    isErrorExpected: true,
     path: '/document/form',
     async prepare(app) {
       await chooseSpecimen(app);

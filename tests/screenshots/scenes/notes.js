@@ -139,6 +139,7 @@ const editorScenes = [
   },
   {
     name: 'note-editor-save-failed',
+    isErrorExpected: true,
     path: EDITOR_PATH,
     async prepare({ page, evaluate }) {
       await evaluate(({ storage }) => {

@@ -136,6 +136,7 @@ const formScenes = [
   },
   {
     name: 'item-form-save-failed',
+    isErrorExpected: true,
     path: NEW_TASK_PATH,
     async prepare({ page, evaluate }) {
       await page.getByRole('textbox', { name: 'Title' }).fill('Renew passport');
