@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDocumentFields, buildItemFields } from '../../dev/recordFields';
 import { HOUR_MS } from '../../src/domain/time';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/hooks/useDoubleTapGuard';
 import { addReminder } from '../support/itemSteps';
 import { launchApp } from '../support/launchApp';
 import { pickValue, pressControl, runRowAction, typeText } from '../support/screenSteps';
@@ -58,6 +59,18 @@ describe('the list', () => {
     expect(await screen.findByRole('checkbox', { name: 'Mark Pack done' })).not.toBeChecked();
   });
 
+  test('a double tap on a checkbox does not check the row that takes its position', async () => {
+    const app = await launchWithItems({ pack: PACK, water: { ...PACK, title: 'Water' } });
+    await pressControl('Mark Pack done', 'checkbox');
+    await waitFor(() => expect(screen.queryByText('Pack')).toBeNull());
+    await pressControl('Mark Water done', 'checkbox');
+    expect(screen.getByRole('checkbox', { name: 'Mark Water done' })).not.toBeChecked();
+
+    app.dependencies.clock.advance(DOUBLE_TAP_TIMEOUT_MS);
+    await pressControl('Mark Water done', 'checkbox');
+    expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+  });
+
   test('the checkbox responds before storage does', async () => {
     const app = await launchWithItems({ pack: PACK });
     let finishWrite;
@@ -69,8 +82,9 @@ describe('the list', () => {
   });
 
   test('a repeating task shows in Done, lists its next occurrence and can be reopened', async () => {
-    await launchWithItems({ pack: { ...PACK, repeat: 'daily' } });
+    const app = await launchWithItems({ pack: { ...PACK, repeat: 'daily' } });
     await pressControl('Mark Pack done', 'checkbox');
+    app.dependencies.clock.advance(DOUBLE_TAP_TIMEOUT_MS);
     await pressControl(/^Upcoming/, 'tab');
     expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
 
@@ -236,10 +250,8 @@ describe('the detail screen', () => {
   test('a double tap on Mark done completes one occurrence of a series', async () => {
     const app = await launchWithItems({ pack: { ...PACK, repeat: 'daily' } }, '/item/pack');
     const button = await screen.findByRole('button', { name: 'Mark done' });
-    const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     await act(async () => fireEvent.press(button));
     await act(async () => fireEvent.press(button));
-    dateNow.mockRestore();
     await screen.findByText(/^Last done/);
     expect(listItems(app)).toMatchObject([{ lastCompletedOccurrence: PACK.start }]);
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAgendaSections } from '../../domain/agenda';
 import { useItemActions } from '../../hooks/items/useItemActions';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
@@ -31,6 +32,8 @@ export default function AgendaList({ agenda, segment, header, placeholder }) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useItemActions();
+  // One guard for all rows: a checked row leaves at once, and the next one takes its position.
+  const acceptTap = useDoubleTapGuard();
   const refreshProps = useSyncRefresh();
   const rows = useMemo(
     () => flattenSections(getAgendaSections(agenda, segment)),
@@ -58,10 +61,11 @@ export default function AgendaList({ agenda, segment, header, placeholder }) {
           isFirst={row.isFirst}
           isLast={row.isLast}
           actions={actions}
+          acceptTap={acceptTap}
         />
       );
     },
-    [actions, format, t],
+    [acceptTap, actions, format, t],
   );
 
   return (

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import throttle from 'lodash/throttle';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAgendaEntry } from '../../domain/agenda';
 import { getViewerPath } from '../../domain/appLinks';
 import { useItemActions } from '../../hooks/items/useItemActions';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useCurrentTime } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
@@ -21,17 +20,12 @@ import ItemRemindersCard from './ItemRemindersCard';
 import ItemSummary from './ItemSummary';
 import LinkedDocumentCard from './LinkedDocumentCard';
 
-// After a tap the same button completes the next occurrence, or reopens the task.
-const DOUBLE_TAP_TIMEOUT_MS = 500;
-
 export default function ItemDetail({ item, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useItemActions();
-  const setTaskDone = useMemo(
-    () => throttle(actions.setTaskDone, DOUBLE_TAP_TIMEOUT_MS, { trailing: false }),
-    [actions],
-  );
+  // After a tap the same button completes the next occurrence, or reopens the task.
+  const acceptTap = useDoubleTapGuard();
   const document = useRecord('document', item.linkedDocumentId);
   const { occurrence, status } = getAgendaEntry(item, useCurrentTime());
   const isTask = item.kind === 'task';
@@ -60,7 +54,7 @@ export default function ItemDetail({ item, onDelete }) {
         <Button
           icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
           label={t(isDone ? 'tasks.detail.reopen' : 'tasks.detail.complete')}
-          onPress={() => setTaskDone(item, occurrence, !isDone)}
+          onPress={() => acceptTap() && actions.setTaskDone(item, occurrence, !isDone)}
         />
       )}
       {!isTask && document && (

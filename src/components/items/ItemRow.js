@@ -14,7 +14,7 @@ import { useItemRowSummary } from './useItemRowSummary';
 
 const CHECKBOX_COLUMN_WIDTH = 54;
 
-function ItemRow({ item, occurrence, status, isFirst, isLast, actions }) {
+function ItemRow({ item, occurrence, status, isFirst, isLast, actions, acceptTap }) {
   const { t } = useTranslation();
   const summary = useItemRowSummary({ item, occurrence, status });
   // The checkbox shows its new state while the change is still being stored.
@@ -24,6 +24,9 @@ function ItemRow({ item, occurrence, status, isFirst, isLast, actions }) {
   const isChecked = isDone !== isToggling;
 
   async function toggleDone() {
+    if (!acceptTap()) {
+      return;
+    }
     setIsToggling(true);
     await actions.setTaskDone(item, occurrence, !isDone);
     setIsToggling(false);
