@@ -77,6 +77,20 @@ describe('the owner', () => {
     expect(await screen.findByText('Only you')).toBeOnTheScreen();
   });
 
+  test('gives access again after a revocation, at the first try', async () => {
+    const recipient = await createUserDevice('Ben Recipient');
+    const { email } = recipient.account;
+    await openShareSheet(async (device) => {
+      const { sharing } = device.getServices();
+      const document = await uploadDocument(device);
+      await sharing.grantAccess(document, { email, permission: 'edit' });
+      await sharing.revokeGrant(document, { recipientUserId: recipient.getServices().user.id });
+    });
+    await typeText('Their account e-mail', email);
+    await pressControl('Give access');
+    expect(await screen.findByText(`Can view · ${email}`)).toBeOnTheScreen();
+  });
+
   test('cannot share before the file has uploaded', async () => {
     await openShareSheet((device) => saveDocuments(device, [{}]));
     expect(await screen.findByText('The file hasn’t finished uploading')).toBeOnTheScreen();

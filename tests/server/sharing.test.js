@@ -29,8 +29,8 @@ afterAll(() => server.close());
 
 const resolveLink = ({ token }) => resolveShareLink(token, server.getContext());
 const listSharedWith = async (user) => (await user.call('listShared')).documents;
-const grantTo = (email, permission = 'view') =>
-  users.owner.call('grantAccess', { ...address, email, permission });
+const grantTo = (email, permission = 'view', options = {}) =>
+  users.owner.call('grantAccess', { ...address, email, permission, ...options });
 
 describe('public links', () => {
   const createLink = async (linkId, expiresInDays = 1) =>
@@ -121,7 +121,7 @@ describe('grants', () => {
 
   test('granting again changes the permission, and restores a revoked grant', async () => {
     await grantTo(users.viewer.email, 'edit');
-    await grantTo(users.revoked.email, 'view');
+    await grantTo(users.revoked.email, 'view', { expectedRevocationCount: 1 });
     const { grants } = await users.owner.call('listShares', address);
 
     expect(grants.map((grant) => `${grant.recipientName} ${grant.permission}`).sort()).toEqual([
@@ -129,6 +129,34 @@ describe('grants', () => {
       'Rufus view',
       'Vera edit',
     ]);
+  });
+
+  test('a request that predates a revocation does not restore the grant', async () => {
+    await users.owner.call('revokeGrant', { ...address, recipientUserId: users.viewer.id });
+
+    await expectRefusal(grantTo(users.viewer.email), 'grant-revoked');
+    expect(await listSharedWith(users.viewer)).toEqual([]);
+  });
+
+  test('a request that predates a revocation does not change a restored grant', async () => {
+    await grantTo(users.revoked.email, 'view', { expectedRevocationCount: 1 });
+
+    await expectRefusal(grantTo(users.revoked.email, 'edit'), 'grant-revoked');
+    expect(await listSharedWith(users.revoked)).toMatchObject([{ permission: 'view' }]);
+  });
+
+  test('a request to restore a grant is refused after a repeated revocation', async () => {
+    await users.owner.call('revokeGrant', { ...address, recipientUserId: users.revoked.id });
+    const request = grantTo(users.revoked.email, 'view', { expectedRevocationCount: 1 });
+
+    await expectRefusal(request, 'grant-revoked');
+  });
+
+  test('listShares omits a recipient whose account is deleted, before the purge', async () => {
+    await users.viewer.call('deleteAccount');
+    const { grants } = await users.owner.call('listShares', address);
+
+    expect(grants.map((grant) => grant.recipientName)).toEqual(['Edgar']);
   });
 
   test('an unknown or unverified e-mail finds no account', async () => {

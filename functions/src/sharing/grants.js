@@ -46,10 +46,18 @@ async function findRecipientId(input, context) {
   return authUser.uid;
 }
 
-/** Grants `permission` to the account with `email`, or changes the permission of its grant. */
+function getRevocationCount(grant) {
+  return grant?.revocationCount ?? 0;
+}
+
+/**
+ * Grants `permission` to the account with `email`, or changes the permission of its grant. A request
+ * with an outdated `expectedRevocationCount` may predate a revocation, so it is refused with the
+ * current count; only a caller that is still waiting for the response can repeat it.
+ */
 export async function grantAccess(input, context) {
   const { firestore, nowMs } = context;
-  const { ownerId, documentId, email, permission } = input;
+  const { ownerId, documentId, email, permission, expectedRevocationCount } = input;
   const recipientUserId = await findRecipientId(input, context);
   const grantRef = getGrantRef(firestore, { ownerId, documentId, recipientUserId });
 
@@ -66,6 +74,14 @@ export async function grantAccess(input, context) {
       const { docs } = await transaction.get(queryActiveGrants(firestore, input).select());
       assertWithinLimit('documentGrantCount', docs.length + 1);
     }
+    const revocationCount = getRevocationCount(storedGrant);
+    if (revocationCount !== expectedRevocationCount) {
+      throw new AppError(
+        'grant-revoked',
+        `expectedRevocationCount is ${expectedRevocationCount}, but the grant has ${revocationCount}`,
+        { details: { revocationCount } },
+      );
+    }
     const grant = {
       formatVersion: FORMAT_VERSION,
       id: grantRef.id,
@@ -77,6 +93,7 @@ export async function grantAccess(input, context) {
       permission,
       createdAt: isGrantActive(storedGrant) ? storedGrant.createdAt : toTimestamp(nowMs),
       revokedAt: null,
+      revocationCount,
     };
     transaction.set(grantRef, grant);
     return { grant: toGrantSummary(grant) };
@@ -89,8 +106,13 @@ export function revokeGrant(input, context) {
 
   return firestore.runTransaction(async (transaction) => {
     await requireAccess(transaction, context, input, 'owner');
-    if (isGrantActive(await readOne(transaction, grantRef))) {
-      transaction.update(grantRef, { revokedAt: toTimestamp(nowMs) });
+    const grant = await readOne(transaction, grantRef);
+    // Also counted for a revoked grant, because a request to restore it may be in flight.
+    if (grant !== null) {
+      transaction.update(grantRef, {
+        revokedAt: grant.revokedAt ?? toTimestamp(nowMs),
+        revocationCount: getRevocationCount(grant) + 1,
+      });
     }
     return {};
   });

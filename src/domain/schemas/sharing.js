@@ -23,7 +23,10 @@ export const commentFormSchema = z.strictObject({
   ),
 });
 
-export const grantAccessRequestSchema = documentAddressSchema.extend(grantFormSchema.shape);
+export const grantAccessRequestSchema = documentAddressSchema.extend({
+  ...grantFormSchema.shape,
+  expectedRevocationCount: z.int().min(0).default(0),
+});
 export const revokeGrantRequestSchema = documentAddressSchema.extend({ recipientUserId: idSchema });
 
 export const revokeLinkRequestSchema = documentAddressSchema.extend({ linkId: idSchema });

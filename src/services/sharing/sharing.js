@@ -8,6 +8,28 @@ export function createSharing({ api, records }) {
   const createCall = (name) => (document, input) =>
     api.call(name, { ...getAddress(document), ...input });
 
+  let revokeCallCount = 0;
+
+  /** Repeats a request that an earlier revocation refused, unless the user has revoked since. */
+  async function grantAccess(document, input) {
+    const callGrantAccess = createCall('grantAccess');
+    const initialRevokeCallCount = revokeCallCount;
+    try {
+      return await callGrantAccess(document, input);
+    } catch (error) {
+      if (error.code !== 'grant-revoked' || revokeCallCount !== initialRevokeCallCount) {
+        throw error;
+      }
+      const expectedRevocationCount = error.details.revocationCount;
+      return callGrantAccess(document, { ...input, expectedRevocationCount });
+    }
+  }
+
+  function revokeGrant(document, input) {
+    revokeCallCount += 1;
+    return createCall('revokeGrant')(document, input);
+  }
+
   async function restorePreviousFile(document) {
     const { record } = await api.call('restorePreviousFile', {
       documentId: document.id,
@@ -18,8 +40,8 @@ export function createSharing({ api, records }) {
 
   return {
     listShares: createCall('listShares'),
-    grantAccess: createCall('grantAccess'),
-    revokeGrant: createCall('revokeGrant'),
+    grantAccess,
+    revokeGrant,
     createShareLink: createCall('createShareLink'),
     revokeShareLink: createCall('revokeShareLink'),
     listComments: createCall('listComments'),

@@ -116,6 +116,7 @@ export default {
   errors: {
     'recipient-not-found': 'No account with that e-mail',
     'recipient-is-owner': 'That’s your own address. Enter someone else’s.',
+    'grant-revoked': 'Their access was just revoked. Try again to give it back.',
     'document-not-ready': 'The file hasn’t finished uploading. Try again when it has.',
   },
   validation: {
