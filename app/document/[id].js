@@ -10,7 +10,7 @@ export default function DocumentScreen() {
   const document = useDocument(id);
 
   if (document === null) {
-    return <MissingDocument />;
+    return <MissingDocument id={id} />;
   }
   const Detail = isSharedDocument(document) ? SharedDocumentDetail : OwnDocumentDetail;
   return <Detail key={id} document={document} />;

@@ -24,7 +24,7 @@ export default function ItemScreen() {
   }
 
   if (!item) {
-    return <MissingItem />;
+    return <MissingItem id={id} />;
   }
   return <ItemDetail item={item} onDelete={deletedItem ? undefined : deleteAndLeave} />;
 }

@@ -10,7 +10,7 @@ export default function ItemFormScreen() {
   const hasExisted = useHasExisted(id, item);
 
   if (id && !hasExisted) {
-    return <MissingItem />;
+    return <MissingItem id={id} />;
   }
   return <ItemForm key={id} item={item} initialKind={kind} />;
 }

@@ -11,5 +11,5 @@ export default function NoteScreen() {
   if (id === 'new') {
     return <NoteEditor key={id} initialId={null} />;
   }
-  return hasExisted ? <NoteEditor key={id} initialId={id} /> : <MissingNote />;
+  return hasExisted ? <NoteEditor key={id} initialId={id} /> : <MissingNote id={id} />;
 }

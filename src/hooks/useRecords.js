@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
+export const DOCUMENT_RECORD_TYPES = ['document', 'sharedDocument'];
+
 export function useRecordState(selector) {
   return useStore(useServices().recordStore.state, selector);
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { buildDocumentFields } from '../../dev/recordFields';
+import { buildDocumentFields, buildItemFields, buildNoteFields } from '../../dev/recordFields';
 import { getTheme } from '../../src/theme';
 import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
@@ -114,6 +114,59 @@ describe('storage', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText('My passport')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['/document/viewer?id=passport', 'My passport'],
+    ['/document/passport', 'My passport'],
+    ['/item/pack', 'Pack'],
+  ])('offers Retry on %s when the device key could not be read', async (url, title) => {
+    const app = await launchApp({
+      async prepare(device) {
+        await saveDocument(device);
+        await device
+          .getServices()
+          .records.saveRecord('item', 'pack', buildItemFields({ title: 'Pack' }));
+      },
+    });
+    const { keychain } = app.dependencies;
+    await app.restart({
+      url,
+      whileStopped: () => keychain.setReadError(new Error('Keychain is locked')),
+    });
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+    keychain.setReadError(null);
+    await act(async () => fireEvent.press(retryButton));
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  it('offers Retry on the screen of a note that could not be read', async () => {
+    const app = await launchApp({
+      async prepare(device) {
+        device.setOnline(false);
+        await device
+          .getServices()
+          .records.saveRecord('note', 'codes', buildNoteFields({ title: 'Codes' }));
+      },
+    });
+    let isReadFailing = true;
+    const failNoteRead = async (key) => {
+      if (isReadFailing && key.endsWith('note/codes')) {
+        throw new Error('Injected read failure');
+      }
+    };
+    await app.restart({
+      url: '/note/codes',
+      whileStopped: () => app.dependencies.storage.interceptReads(failNoteRead),
+    });
+    await screen.findByText('Your data didn’t load');
+
+    isReadFailing = false;
+    await pressControl('Retry');
+
+    expect(await screen.findByDisplayValue('Codes')).toBeOnTheScreen();
   });
 });
 

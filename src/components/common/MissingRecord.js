@@ -1,16 +1,13 @@
-import { useLoadState } from '../../hooks/useRecords';
 import ListSkeleton from './ListSkeleton';
-import NotFoundState from './NotFoundState';
+import MissingRecordState from './MissingRecordState';
 import ScrollScreen from './ScrollScreen';
 import StackHeader from './StackHeader';
 
-/** The screen of a record of `type` that is not in the store: still loading, or deleted. */
-export default function MissingRecord({ type, title, message }) {
-  const isLoaded = useLoadState(type) === 'loaded';
-
+/** The screen of a record that is not in the store. `stateProps` go to `MissingRecordState`. */
+export default function MissingRecord({ headerTitle, ...stateProps }) {
   return (
-    <ScrollScreen header={<StackHeader />}>
-      {isLoaded ? <NotFoundState title={title} message={message} /> : <ListSkeleton rowCount={4} />}
+    <ScrollScreen header={<StackHeader title={headerTitle} />}>
+      <MissingRecordState {...stateProps} loadingIndicator={<ListSkeleton rowCount={4} />} />
     </ScrollScreen>
   );
 }

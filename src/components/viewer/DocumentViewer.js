@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { getDisplayedFile } from '../../domain/documentFile';
-import { useDocument, useRecordState } from '../../hooks/useRecords';
+import { DOCUMENT_RECORD_TYPES, useDocument } from '../../hooks/useRecords';
 import { useTheme } from '../../hooks/useTheme';
 import { usePinnedNavigation } from '../../hooks/viewer/usePinnedNavigation';
 import { useScreenBoost } from '../../hooks/viewer/useScreenBoost';
-import NotFoundState from '../common/NotFoundState';
+import MissingRecordState from '../common/MissingRecordState';
 import Screen from '../common/Screen';
 import FileView from './FileView';
 import OpeningIndicator from './OpeningIndicator';
 import ViewerFooter from './ViewerFooter';
 import ViewerHeader from './ViewerHeader';
 
-function selectAreDocumentsLoaded({ loadStates }) {
-  return loadStates.document === 'loaded' && loadStates.sharedDocument === 'loaded';
-}
-
 export default function DocumentViewer({ id }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const document = useDocument(id);
-  const areDocumentsLoaded = useRecordState(selectAreDocumentsLoaded);
   const pinnedNavigation = usePinnedNavigation(id);
   useScreenBoost(document !== null);
 
@@ -36,9 +31,14 @@ export default function DocumentViewer({ id }) {
           <ViewerFooter document={document} pinnedNavigation={pinnedNavigation} />
         </>
       )}
-      {!document && !areDocumentsLoaded && <OpeningIndicator />}
-      {!document && areDocumentsLoaded && (
-        <NotFoundState title={t('viewer.notFound.title')} message={t('viewer.notFound.message')} />
+      {!document && (
+        <MissingRecordState
+          types={DOCUMENT_RECORD_TYPES}
+          id={id}
+          loadingIndicator={<OpeningIndicator />}
+          title={t('viewer.notFound.title')}
+          message={t('viewer.notFound.message')}
+        />
       )}
     </Screen>
   );
