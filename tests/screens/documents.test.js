@@ -313,6 +313,25 @@ describe('the form', () => {
     expect(listDocuments(app)).toMatchObject([fields]);
   });
 
+  test('edits to a document that is deleted meanwhile can be saved as a new one', async () => {
+    const app = await launchWithDocuments([{ title: 'Visa', docNumber: 'V123' }]);
+    const [{ id }] = listDocuments(app);
+    await app.navigate(`/document/${id}`);
+    await app.navigate(`/document/form?id=${id}`);
+    await typeText('Title', 'Work visa');
+    await act(() => app.getServices().records.deleteRecord('document', id));
+    expect(screen.getByText('This document was deleted on another phone')).toBeOnTheScreen();
+
+    await pressControl('Save as new document');
+    expect(listDocuments(app)).toEqual([]);
+    await choosePdf(app);
+    await pressControl('Save as new document');
+
+    expect(await screen.findByRole('heading', { name: 'Work visa' })).toBeOnTheScreen();
+    expect(listDocuments(app)).toMatchObject([{ title: 'Work visa', docNumber: 'V123' }]);
+    expect(app.getPathname()).toBe(`/document/${listDocuments(app)[0].id}`);
+  });
+
   test('an edit keeps a field that changed while the form was open', async () => {
     const app = await launchWithDocuments([{}]);
     const [{ id }] = listDocuments(app);

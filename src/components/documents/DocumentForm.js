@@ -9,20 +9,26 @@ import { useFolderNames } from '../../hooks/documents/useFolderNames';
 import { useSaveDocument } from '../../hooks/documents/useSaveDocument';
 import { useServices } from '../../hooks/useServices';
 import FormScreen from '../common/FormScreen';
+import Notice from '../common/Notice';
 import SaveFooter from '../common/SaveFooter';
 import StackHeader from '../common/StackHeader';
 import { useDiscardPrompt } from '../common/useDiscardPrompt';
 import DocumentFields from './DocumentFields';
 
-/** Edits `document`, or adds one when it is null. */
-export default function DocumentForm({ document, folderId }) {
+/** Edits `document`, or adds one when it is null or `isDeleted` is set. */
+export default function DocumentForm({ document, isDeleted, folderId }) {
   const { t } = useTranslation();
   const { haptics, fileImporter, errorReporter } = useServices();
   const scrollRef = useRef(null);
   const [isImporting, setIsImporting] = useState(false);
   const folderNames = useFolderNames();
   const presetFolderId = folderNames.has(folderId) ? folderId : null;
-  const formSession = useDocumentFormSession({ document, folderId: presetFolderId, folderNames });
+  const formSession = useDocumentFormSession({
+    document,
+    isDeleted,
+    folderId: presetFolderId,
+    folderNames,
+  });
   const { documentId, isNew, initialValues, values } = formSession;
 
   const form = useForm({
@@ -60,16 +66,23 @@ export default function DocumentForm({ document, folderId }) {
       footer={
         <SaveFooter
           error={saveError}
-          label={t('documents.form.save')}
+          label={t(isDeleted ? 'documents.form.saveAsNew' : 'documents.form.save')}
           isLoading={isSubmitting}
           disabled={isImporting}
           onPress={() => form.handleSubmit(saveDocument, revealErrors)()}
         />
       }
     >
+      {isDeleted && (
+        <Notice
+          tone="warning"
+          title={t('documents.form.deletedTitle')}
+          message={t('documents.form.deletedMessage')}
+        />
+      )}
       <DocumentFields
         form={form}
-        document={document}
+        document={isDeleted ? null : document}
         folderNames={folderNames}
         isFolderPreset={!isNew || isResumed || presetFolderId !== null}
         onDraft={formSession.saveDraft}

@@ -7,13 +7,14 @@ import { useSettings } from '../useSettings';
 /**
  * Returns what the form starts from, `{ documentId, isNew, initialValues, values }`, and
  * `saveDraft(values)`. `values` differs from `initialValues` when an interrupted form is resumed.
+ * Once `isDeleted` is set, the session is that of a new document with its own id.
  */
-export function useDocumentFormSession({ document, folderId, folderNames }) {
+export function useDocumentFormSession({ document, isDeleted, folderId, folderNames }) {
   const { documentDraft, crypto, errorReporter } = useServices();
   const reminderStyle = useSettings((settings) => settings.defaultStyle);
   const navigation = useNavigation();
 
-  const [formSession] = useState(() => {
+  const [initialSession] = useState(() => {
     const draft = documentDraft.getDraft();
     if (draft && (document ? draft.documentId === document.id : draft.isNew)) {
       return draft;
@@ -24,6 +25,11 @@ export function useDocumentFormSession({ document, folderId, folderNames }) {
     const documentId = document?.id ?? crypto.createId();
     return { documentId, isNew: !document, initialValues, values: initialValues };
   });
+
+  const [copyId] = useState(() => crypto.createId());
+  const formSession = isDeleted
+    ? { ...initialSession, documentId: copyId, isNew: true }
+    : initialSession;
 
   // Not on unmount: that also happens when Android destroys the activity.
   useEffect(

@@ -94,6 +94,9 @@ export default {
   form: {
     editTitle: 'Edit document',
     save: 'Save document',
+    saveAsNew: 'Save as new document',
+    deletedTitle: 'This document was deleted on another phone',
+    deletedMessage: 'What you typed is still here. Add a file to save it as a new document.',
     titlePlaceholder: 'For example, Work visa',
     reminder: 'Remind me before it expires',
     reminderNeedsDate: 'Set an expiry date to get this reminder.',
