@@ -158,7 +158,10 @@ test('explains a file that is not on this phone, and opens it on reconnecting', 
   expect(screen.getByText('Available offline')).toBeOnTheScreen();
 });
 
-test('gives the preview to the zoomable page while the file is not on this phone', async () => {
+test.each([
+  ['is not on this phone', (device) => device.setOnline(false), ['button', { name: 'Retry' }]],
+  ['is downloading', (device) => device.connection.setHanging('getFileUrl'), ['progressbar']],
+])('gives the preview to the zoomable page while the file %s', async (_, blockFile, roleQuery) => {
   const otherDevice = await createTestDevice();
   const document = await otherDevice.signIn().then(() => uploadDocument(otherDevice));
   let previewUri;
@@ -167,11 +170,11 @@ test('gives the preview to the zoomable page while the file is not on this phone
     url: `/document/viewer?id=${document.id}`,
     async prepare(device) {
       previewUri = await device.getServices().files.readPreviewUri(document);
-      device.setOnline(false);
+      blockFile(device);
     },
   });
   await displayPreview();
-  await screen.findByRole('button', { name: 'Retry' });
+  await screen.findByRole(...roleQuery);
   await waitFor(() => expect(screen.queryByLabelText(/^Preview of/)).toBeNull());
 
   const pageBytes = Buffer.from(app.dependencies.WebView.getPage().getBytes());

@@ -2,17 +2,18 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { PAGE_MESSAGES } from '../../../src/domain/viewerProtocol';
 import { createFakeViewerPage } from './viewerPage';
 
-/** Returns a component with the props of `ViewerWebView`; `getPage()` gives the mounted page. */
+/** Returns a component with the props of `ViewerWebView`; `getPage()` gives the newest mounted page. */
 export function createFakeWebView() {
-  let mountedPage = null;
+  const mountedPages = new Set();
 
   function mountPage(callbacks) {
-    mountedPage = createFakeViewerPage(callbacks);
-    return mountedPage;
+    const page = createFakeViewerPage(callbacks);
+    mountedPages.add(page);
+    return page;
   }
 
   function unmountPage(page) {
-    if (mountedPage === page) mountedPage = null;
+    mountedPages.delete(page);
   }
 
   function FakeWebView({ ref, onMessage, onError }) {
@@ -35,5 +36,5 @@ export function createFakeWebView() {
     return null;
   }
 
-  return Object.assign(FakeWebView, { getPage: () => mountedPage });
+  return Object.assign(FakeWebView, { getPage: () => [...mountedPages].at(-1) ?? null });
 }

@@ -37,37 +37,46 @@ export default function FileView({ document, onSwipe }) {
   const isPreviewVisible = previewUri !== null && !page.hasRendered;
   const isCoveredByText = page.status === 'locked' || (message !== null && !isPreviewVisible);
   // The other pages of a PDF may be intact.
-  const hasPageControl = page.pageCount !== null || !isCoveredByText;
+  const hasPageControl =
+    page.status !== 'unreadable' && (page.pageCount !== null || !isCoveredByText);
 
   const coverStyle = [StyleSheet.absoluteFill, { backgroundColor: colors.viewerBackground }];
-  const previewImage = isPreviewVisible && (
-    <StagePreview uri={previewUri} title={document.title} onSettled={previewGate.openGate} />
-  );
 
-  function renderCover() {
+  function renderText() {
     if (page.status === 'locked') {
       return <PasswordForm isIncorrect={page.isPasswordIncorrect} onSubmit={page.submitPassword} />;
     }
-    return (
-      <>
-        {previewImage}
-        {message && <StageMessage {...message} isBelowPreview={isPreviewVisible} />}
-        {!message && !isPreviewVisible && previewGate.isOpen && <OpeningIndicator />}
-      </>
-    );
+    return message ? <StageMessage {...message} /> : previewGate.isOpen && <OpeningIndicator />;
   }
 
-  // The preview is all that this phone has, and its barcode may still have to be scanned.
-  if (page.status === 'unreadable' && isPreviewVisible) {
+  function renderCover() {
+    if (!isPreviewVisible || isCoveredByText) {
+      return (
+        <SwipeArea onSwipe={onSwipe} style={coverStyle}>
+          {renderText()}
+        </SwipeArea>
+      );
+    }
+    // Without the file, the barcode in the preview may still have to be scanned.
+    const isFileAbsent = page.status === 'unreadable' || fileState.status === 'downloading';
     return (
-      <>
-        <ZoomablePreview key={previewUri} uri={previewUri} onSwipe={onSwipe}>
+      <View style={coverStyle}>
+        <ZoomablePreview
+          key={previewUri}
+          uri={previewUri}
+          shouldStart={previewGate.isOpen && isFileAbsent}
+          onSwipe={onSwipe}
+        >
           <SwipeArea onSwipe={onSwipe} style={coverStyle}>
-            {previewImage}
+            <StagePreview
+              uri={previewUri}
+              title={document.title}
+              onSettled={previewGate.openGate}
+            />
           </SwipeArea>
         </ZoomablePreview>
-        <StageMessage {...message} isBelowPreview />
-      </>
+        {message && <StageMessage {...message} isBelowPreview />}
+      </View>
     );
   }
 
@@ -79,11 +88,7 @@ export default function FileView({ document, onSwipe }) {
             <WebView key={page.attemptCount} {...page.webViewProps} />
           </View>
         )}
-        {page.status !== 'rendered' && (
-          <SwipeArea onSwipe={onSwipe} style={coverStyle}>
-            {renderCover()}
-          </SwipeArea>
-        )}
+        {page.status !== 'rendered' && renderCover()}
       </View>
       {hasPageControl && (
         <PageControl
