@@ -133,6 +133,7 @@ export const scenes = [
   },
   {
     name: 'viewer-stopped',
+    isErrorExpected: true,
     async prepare(app) {
       await app.page.route('**/*viewer*.html*', (route) => route.abort());
       await app.navigate(PASSPORT_PATH);
