@@ -44,12 +44,12 @@ export default function ConfirmDialog({
             <Text role="heading" variant="title" align="center">
               {title}
             </Text>
+            {children}
             {Boolean(message) && (
               <Text color="textSecondary" align="center">
                 {message}
               </Text>
             )}
-            {children}
           </ScrollView>
           <ButtonRow style={styles.buttons}>
             <Button
