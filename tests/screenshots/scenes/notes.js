@@ -135,7 +135,7 @@ const editorScenes = [
   {
     name: 'note-editor-too-long',
     path: EDITOR_PATH,
-    prepare: ({ page }) => page.getByLabel('Note text').fill(`${LONG_TEXT}.\n`.repeat(1300)),
+    prepare: ({ page }) => page.getByLabel('Note text').fill(`${LONG_TEXT}. `.repeat(1300)),
   },
   {
     name: 'note-editor-save-failed',
