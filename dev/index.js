@@ -2,11 +2,14 @@ import '@expo/metro-runtime';
 import { router } from 'expo-router';
 import { registerApp } from '../src/registerApp';
 import { createChooserIdentityProvider } from './accounts/chooserIdentityProvider';
-import { createDependencies } from './createDependencies';
 import { pollOutbox } from './pollOutbox';
 
+// Each side imports modules that fail on the other, so only one may be evaluated.
+const { createDependencies, mountOverlay } =
+  process.env.EXPO_OS === 'web' ? require('./browser') : require('./phone');
+
 const dependencies = createDependencies({
-  identityProvider: createChooserIdentityProvider(),
+  identityProvider: createChooserIdentityProvider({ mountOverlay }),
   errorReporter: { report: (error) => console.warn('Reported error:', error) },
 });
 const appServices = registerApp(dependencies);

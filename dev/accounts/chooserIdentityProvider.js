@@ -2,10 +2,9 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { createIdToken } from '../fakes/identityProvider';
 import AccountChooser from './AccountChooser';
-import { mountOverlay } from './mountOverlay';
 
 /** An identity provider that shows the test accounts over the app in place of Google's prompt. */
-export function createChooserIdentityProvider() {
+export function createChooserIdentityProvider({ mountOverlay }) {
   const promptStore = createStore(() => ({ onChoose: null }));
 
   function ChooserOverlay() {

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
-import { createDeviceDependencies } from '../src/platform/createDeviceDependencies';
-import { createNetwork } from '../src/platform/network';
-import { connectEmulators } from './connectEmulators';
-import { createFakePushService } from './fakes/reminders/pushService';
+import { createDeviceDependencies } from '../../src/platform/createDeviceDependencies';
+import { createNetwork } from '../../src/platform/network';
+import { connectEmulators } from '../connectEmulators';
+import { createFakePushService } from '../fakes/reminders/pushService';
 
 /** The dependencies on a phone, which reaches the emulators through the dev server it loaded from. */
 export function createDependencies(entryDependencies) {

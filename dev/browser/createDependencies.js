@@ -1,10 +1,10 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { createBrowserCore, createBrowserNetwork } from './browser/core';
-import { keepCoveredScreenLayout } from './browser/coveredScreens';
-import { createBrowserFileAdapters } from './browser/files';
-import { createBrowserReminderAdapters } from './browser/reminders';
-import { createBrowserViewerAdapters } from './browser/viewer';
-import { connectEmulators } from './connectEmulators';
+import { createBrowserCore, createBrowserNetwork } from './core';
+import { keepCoveredScreenLayout } from './coveredScreens';
+import { createBrowserFileAdapters } from './files';
+import { createBrowserReminderAdapters } from './reminders';
+import { createBrowserViewerAdapters } from './viewer';
+import { connectEmulators } from '../connectEmulators';
 
 /** The dependencies in a browser. */
 export function createDependencies(entryDependencies) {

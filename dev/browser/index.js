@@ -1,0 +1,2 @@
+export { createDependencies } from './createDependencies';
+export { mountOverlay } from './mountOverlay';
