@@ -151,7 +151,7 @@ describe('the owner', () => {
 
 describe('a recipient', () => {
   /** Opens the detail screen of a document that another account shared with `permission`. */
-  async function openSharedDocument(permission) {
+  async function openSharedDocument(permission, { hangingFunction = false } = {}) {
     const owner = await createUserDevice('Ana Owner');
     const document = await uploadDocument(owner, { title: 'Family visa' });
     const app = await launchApp({
@@ -159,6 +159,7 @@ describe('a recipient', () => {
       prepare: ({ account: { email } }) =>
         owner.getServices().sharing.grantAccess(document, { email, permission }),
     });
+    app.connection.setHanging(hangingFunction);
     await pressControl(/^Family visa/);
     await screen.findByText('Available offline');
     return { app, owner: owner.getServices(), document };
@@ -175,6 +176,14 @@ describe('a recipient', () => {
     await pressControl('Retry');
     await screen.findByText('Renew this soon');
     expect((await owner.sharing.listComments(document)).comments).toHaveLength(1);
+  });
+
+  test('sees a comment that was sent while the comments were still loading', async () => {
+    const { app } = await openSharedDocument('view', { hangingFunction: 'listComments' });
+    app.connection.setHanging(false);
+    await typeText('Add a comment', 'Renew this soon');
+    await pressControl('Send comment');
+    expect(await screen.findByText('Renew this soon')).toBeOnTheScreen();
   });
 
   test('is told when a comment is over 500 characters', async () => {

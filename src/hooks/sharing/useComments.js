@@ -51,7 +51,9 @@ export function useAddComment(document) {
 
   return useMutation({
     mutationFn: (input) => sharing.addComment(document, input),
-    onSuccess: ({ comment }) => {
+    onSuccess: async ({ comment }) => {
+      // Invalidation does not restart a first load, whose result would lack this comment.
+      await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, (data) => data && prependComment(data, comment));
       queryClient.invalidateQueries({ queryKey });
     },
