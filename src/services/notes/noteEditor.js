@@ -129,9 +129,10 @@ export function createNoteEditor(
       while (!isSaved && getNote()) {
         isSaved = await saveChanges(getNote(), text, targetLock, metadata);
       }
-      // A new note, or one deleted on another device. Concealed content has no text to keep.
+      // A new note, or a conflict copy of one deleted on another device. Concealed content has no
+      // text to keep.
       if (!getNote() && !(draft.isConcealed && lock === null)) {
-        await saveAsNewNote(text, targetLock, metadata);
+        await saveAsNewNote(text, targetLock, { ...metadata, conflictOf: store.getState().noteId });
       }
       lock = targetLock;
     } finally {

@@ -146,6 +146,14 @@ describe('changes from elsewhere', () => {
     expect(await readLockedText(account, listNotes()[0])).toBe('Door 2741, shed 0518');
   });
 
+  test('the note kept from a deleted one is labelled as its conflict copy', async () => {
+    const editor = await openPlainNote();
+    await account.records.deleteRecord('note', 'list');
+    editor.setText('Adapter, hat');
+    await editor.flush();
+    expect(listNotes()[0].conflictOf).toBe('list');
+  });
+
   test('a discarded editor does not revive its deleted note', async () => {
     const editor = await openPlainNote();
     editor.setText('Adapter, hat');
