@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, TONE_TOKENS } from '../../theme';
 import Icon from './Icon';
+import Tile from './Tile';
 
 export default function IconTile({
   icon,
@@ -10,34 +10,18 @@ export default function IconTile({
   isRound = false,
   style,
 }) {
-  const { tones } = useTheme();
   return (
-    <View
-      style={[
-        styles.tile,
-        isSmall && styles.small,
-        isRound && styles.round,
-        { backgroundColor: tones[tone].tint },
-        style,
-      ]}
-    >
+    <Tile tone={tone} style={[isSmall && styles.small, isRound && styles.round, style]}>
       <Icon
         name={icon}
         size={isSmall ? sizes.iconMedium : sizes.iconLarge}
         color={TONE_TOKENS[tone].color}
       />
-    </View>
+    </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.tileSize,
-    height: sizes.tileSize,
-    borderRadius: radii.field,
-  },
   small: { width: sizes.smallTileSize, height: sizes.smallTileSize, borderRadius: radii.tileSmall },
   round: { borderRadius: radii.pill },
 });

@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useImageUri } from '../../hooks/files/useImageUri';
-import { useTheme } from '../../hooks/useTheme';
-import { radii, sizes } from '../../theme';
 import IconTile from '../common/IconTile';
+import Tile from '../common/Tile';
 
 const PAGE_LENGTH = 38;
 const CARD_ASPECT_RATIO = 1.6;
@@ -21,14 +20,13 @@ function getPageSize(imageAspectRatio) {
 
 /** The whole image `thumbnailKey` on a tinted tile, or `icon` while the image is unavailable. */
 export default function FileThumbnail({ thumbnailKey, icon, tone = 'accent' }) {
-  const { tones } = useTheme();
   const uri = useImageUri(thumbnailKey);
   const [aspectRatio, setAspectRatio] = useState(CARD_ASPECT_RATIO);
   if (!uri) {
     return <IconTile icon={icon} tone={tone} />;
   }
   return (
-    <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+    <Tile tone={tone}>
       <Image
         aria-hidden
         testID="file-thumbnail"
@@ -39,17 +37,10 @@ export default function FileThumbnail({ thumbnailKey, icon, tone = 'accent' }) {
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         style={[styles.page, getPageSize(aspectRatio)]}
       />
-    </View>
+    </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.tileSize,
-    height: sizes.tileSize,
-    borderRadius: radii.field,
-  },
   page: { borderRadius: 4 },
 });
