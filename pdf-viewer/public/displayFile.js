@@ -16,12 +16,14 @@ async function openFile(file, onError) {
 /** Replaces the preview with the file at full quality, and enables the toolbar. */
 export async function displayFile(details, onError) {
   const source = await openFile(createLinkFile(details), onError);
+  // The password form makes the viewer taller, so it closes before the first page is measured.
+  showPanel(getElement('preview') === null ? 'loading-panel' : null);
   const { pageCount } = source;
   const view = { pageNumber: 1, rotation: 0 };
 
   const stage = createStage(getElement('stage'), source, {
-    onRendered(pageNumber, layout) {
-      fitViewerToPage(layout);
+    onPageLoaded: fitViewerToPage,
+    onRendered(pageNumber) {
       getElement('preview')?.remove();
       showPanel(null);
       getElement('page-label').textContent = `Page ${pageNumber} of ${pageCount}`;

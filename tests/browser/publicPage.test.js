@@ -13,6 +13,7 @@ import { publishFile } from '../support/publishFile';
 const UNAVAILABLE_TEXT = 'Link no longer available';
 const RESOURCE_SUFFIXES = ['', '/details', '/preview', '/file', '/download'];
 const PDF_BYTES = createPdf([fillPage(COLORS.red), fillPage(COLORS.blue), drawJapaneseText('旅')]);
+const PDF_PASSWORD = 'gate 14';
 const PREVIEW_BYTES = createImage({ rectangles: [[COLORS.green, 0, 0, 400, 300]] });
 const FIELDS = { title: '護照 Zoë', docNumber: 'XS2047719', notes: 'In the safe', tags: ['trip'] };
 
@@ -20,6 +21,7 @@ let browser;
 let client;
 let link;
 
+const createProtectedPdf = () => createPdf([fillPage(COLORS.red)], { password: PDF_PASSWORD });
 const publishPdf = (options) =>
   publishFile(client, { bytes: PDF_BYTES, previewBytes: PREVIEW_BYTES, ...options });
 
@@ -44,6 +46,22 @@ async function capturePage(page, pageNumber = 1) {
   const canvas = page.locator(`canvas[data-page-number="${pageNumber}"]`);
   await canvas.waitFor();
   return capturePixels(canvas);
+}
+
+async function submitPassword(page, password) {
+  const input = page.getByLabel('PDF password');
+  await input.fill(password);
+  await input.press('Enter');
+}
+
+/** Runs in the page, and records the height of the stage each time a canvas is added to it. */
+function recordStageHeights() {
+  window.stageHeights = [];
+  const { append } = Element.prototype;
+  Element.prototype.append = function appendAndRecord(...nodes) {
+    if (this.id === 'stage') window.stageHeights.push(this.clientHeight);
+    append.apply(this, nodes);
+  };
 }
 
 /** Requests in sequence, since the emulator starts a process for each concurrent request. */
@@ -112,16 +130,26 @@ describe('in a browser', () => {
   });
 
   test('asks for the password of a protected PDF until it is right', async () => {
-    const bytes = createPdf([fillPage(COLORS.red)], { password: 'gate 14' });
-    const page = await openLink((await publishFile(client, { bytes })).url);
-    const input = page.getByLabel('PDF password');
-    await input.fill('gate 15');
-    await input.press('Enter');
+    const page = await openLink((await publishFile(client, { bytes: createProtectedPdf() })).url);
+    await submitPassword(page, 'gate 15');
     await page.getByText('Wrong password, try again').waitFor();
-    await input.fill('gate 14');
-    await input.press('Enter');
+    await submitPassword(page, PDF_PASSWORD);
 
     expect(getColor(await capturePage(page))).toEqual(COLORS.red);
+  });
+
+  test.each([
+    ['an image', () => createImage({ rectangles: [] }), async () => {}],
+    ['a protected PDF', createProtectedPdf, (page) => submitPassword(page, PDF_PASSWORD)],
+  ])('renders %s once, at the size of the fitted viewer', async (_, createFile, unlockFile) => {
+    const page = await createPage();
+    await page.addInitScript(recordStageHeights);
+    await page.goto((await publishFile(client, { bytes: createFile() })).url);
+    await unlockFile(page);
+    await capturePage(page);
+    const stageHeight = await page.locator('#stage').evaluate((stage) => stage.clientHeight);
+
+    expect(await page.evaluate(() => window.stageHeights)).toEqual([stageHeight]);
   });
 
   test('keeps markup, quotes and line breaks in a title as text', async () => {
