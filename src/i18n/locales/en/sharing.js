@@ -37,7 +37,7 @@ export default {
   },
   grants: {
     email: 'Their account e-mail',
-    emailPlaceholder: 'name@example.com',
+    emailPlaceholder: 'E-mail address',
     permission: 'What they can do',
     descriptions: {
       view: 'Opens the file and adds comments',
