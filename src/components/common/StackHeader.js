@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { sizes, spacing } from '../../theme';
+import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -10,7 +11,7 @@ export default function StackHeader({ title, isModal = false, isLarge = false, c
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <View style={styles.header}>
+    <HeaderBar style={styles.header}>
       <IconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={t(isModal ? 'common.close' : 'common.back')}
@@ -30,20 +31,12 @@ export default function StackHeader({ title, isModal = false, isLarge = false, c
         )}
       </View>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.headerHeight,
-    marginBottom: spacing.xs,
-    paddingHorizontal: spacing.screenGutter,
-    paddingVertical: spacing.xs,
-  },
+  header: { marginBottom: spacing.xs },
   title: { flex: 1 },
   actions: {
     flexDirection: 'row',

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import HeaderBar from './HeaderBar';
 import Text from './Text';
 
 /** The large title of a tab screen, with `children` on its right. */
 export default function TabHeader({ title, children }) {
   return (
-    <View style={styles.header}>
+    <HeaderBar style={styles.header}>
       <Text
         role="heading"
         variant="display"
@@ -16,19 +17,11 @@ export default function TabHeader({ title, children }) {
         {title}
       </Text>
       {children}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.headerHeight,
-    marginBottom: spacing.xs,
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.screenGutter,
-  },
+  header: { marginBottom: spacing.xs, paddingLeft: spacing.xl },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,10 +5,9 @@ import { getAgendaSections } from '../../domain/agenda';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormat } from '../../hooks/useFormat';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import SectionHeader from '../common/SectionHeader';
-import VirtualList from '../common/VirtualList';
+import TabList from '../common/TabList';
 import ItemRow from './ItemRow';
 
 function flattenSections(sections) {
@@ -25,16 +24,12 @@ function flattenSections(sections) {
   });
 }
 
-const getRowKey = (row) => row.key;
-const getRowType = (row) => row.type;
-
 export default function AgendaList({ agenda, segment, header, placeholder }) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useItemActions();
   // One guard for all rows: a checked row leaves at once, and the next one takes its position.
   const acceptTap = useDoubleTapGuard();
-  const refreshProps = useSyncRefresh();
   const rows = useMemo(
     () => flattenSections(getAgendaSections(agenda, segment)),
     [agenda, segment],
@@ -68,26 +63,13 @@ export default function AgendaList({ agenda, segment, header, placeholder }) {
     [acceptTap, actions, format, t],
   );
 
-  return (
-    <VirtualList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-      contentContainerStyle={styles.content}
-      {...refreshProps}
-    />
-  );
+  return <TabList rows={rows} renderRow={renderRow} header={header} placeholder={placeholder} />;
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.listBottomPadding },
   heading: {
     paddingHorizontal: spacing.screenGutter,
     paddingBottom: spacing.sm,
   },
   laterHeading: { paddingTop: spacing.md },
-  placeholder: { paddingHorizontal: spacing.screenGutter },
 });

@@ -4,10 +4,9 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TWO_COLUMN_WIDTH, useIsNarrow } from '../../hooks/useIsNarrow';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import SectionHeader from '../common/SectionHeader';
-import VirtualList from '../common/VirtualList';
+import TabList from '../common/TabList';
 import NoteRow from './NoteRow';
 import PinnedNoteCard from './PinnedNoteCard';
 
@@ -37,12 +36,8 @@ function createRows(notes, isSearching, columnCount) {
   ];
 }
 
-const getRowKey = (row) => row.key;
-const getRowType = (row) => row.type;
-
 export default function NoteList({ notes, isSearching, actions, placeholder }) {
   const { t } = useTranslation();
-  const refreshProps = useSyncRefresh();
   const columnCount = useIsNarrow(MIN_TWO_COLUMN_WIDTH) ? 1 : 2;
   const rows = useMemo(
     () => createRows(notes, isSearching, columnCount),
@@ -71,21 +66,10 @@ export default function NoteList({ notes, isSearching, actions, placeholder }) {
     [actions, columnCount, t],
   );
 
-  return (
-    <VirtualList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-      contentContainerStyle={styles.content}
-      {...refreshProps}
-    />
-  );
+  return <TabList rows={rows} renderRow={renderRow} placeholder={placeholder} />;
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.listBottomPadding },
   heading: {
     paddingHorizontal: spacing.screenGutter + spacing.xs,
     paddingBottom: spacing.sm,
@@ -97,5 +81,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sectionGap,
   },
   emptyColumn: { flex: 1 },
-  placeholder: { paddingHorizontal: spacing.screenGutter },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { sizes, spacing } from '../../theme';
+import HeaderBar from '../common/HeaderBar';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import FileStateLabel from '../files/FileStateLabel';
@@ -25,7 +25,7 @@ export default function ViewerHeader({ document }) {
   }
 
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <IconButton icon="close" label={t('common.close')} variant="muted" onPress={goBack} />
       {document && (
         <>
@@ -50,18 +50,10 @@ export default function ViewerHeader({ document }) {
           />
         </>
       )}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.headerHeight,
-    paddingHorizontal: spacing.screenGutter,
-    paddingVertical: spacing.xs,
-  },
   heading: { flex: 1, alignItems: 'center' },
 });
