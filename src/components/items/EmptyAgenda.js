@@ -7,6 +7,7 @@ export default function EmptyAgenda({ segment, tag, hasItems, onClearTag, onAdd 
   if (tag !== null) {
     return (
       <EmptyState
+        isCard
         icon="pricetag-outline"
         title={t('tasks.empty.tagTitle', { tag })}
         message={t('tasks.empty.tag')}
@@ -18,6 +19,7 @@ export default function EmptyAgenda({ segment, tag, hasItems, onClearTag, onAdd 
   if (segment === 'done' && hasItems) {
     return (
       <EmptyState
+        isCard
         icon="checkmark-done-outline"
         title={t('tasks.empty.doneTitle')}
         message={t('tasks.empty.done')}
@@ -27,6 +29,7 @@ export default function EmptyAgenda({ segment, tag, hasItems, onClearTag, onAdd 
   const action = { actionLabel: t('tasks.add'), actionIcon: 'add', onAction: onAdd };
   return (
     <EmptyState
+      isCard
       icon="calendar-outline"
       title={t('tasks.empty.title')}
       message={t(`tasks.empty.${hasItems ? segment : 'all'}`)}
