@@ -4,8 +4,8 @@ import { MINUTE_MS } from '../domain/time';
 import { i18n } from '../i18n';
 
 const PRIVACY_REASON = 'appLock';
-/** A picker or share sheet that stays open for longer than this counts as leaving the app. */
-export const SYSTEM_PROMPT_TIMEOUT_MS = 5 * MINUTE_MS;
+/** On Android, a picker or share sheet that stays open for longer counts as leaving the app. */
+export const SYSTEM_PROMPT_TIMEOUT_MS = MINUTE_MS;
 
 /**
  * Requires the device's screen lock when the app opens or returns from the background.
@@ -17,6 +17,7 @@ export function createAppLock(context) {
     biometrics,
     clock,
     errorReporter,
+    platformName,
     screenPrivacy,
     session,
     settings,
@@ -26,8 +27,11 @@ export function createAppLock(context) {
   let isAuthenticated = false;
   // Set once per lock, so that a cancelled prompt does not reopen by itself.
   let isPromptDue = true;
-  let promptBackgroundedAtMs = null;
+  // The clock readings from which `SYSTEM_PROMPT_TIMEOUT_MS` counts, or null in the foreground.
+  let promptStart = null;
   let unsubscribers = [];
+
+  const readClocks = () => ({ nowMs: clock.getNowMs(), monotonicMs: clock.getMonotonicMs() });
 
   function isEnforced() {
     return settings.store.getState().appLock && session.store.getState().status === 'signedIn';
@@ -44,6 +48,8 @@ export function createAppLock(context) {
   function setAuthenticated(value) {
     isAuthenticated = value;
     isPromptDue = !value;
+    // Android can deliver the result of its passcode screen before the app is active again.
+    promptStart &&= readClocks();
     store.setState({ lastResult: null });
     updateLockState();
   }
@@ -97,15 +103,27 @@ export function createAppLock(context) {
     }
   }
 
+  /** The wall clock can be set back, and the monotonic clock pauses in deep sleep. */
+  function hasPromptTimedOut() {
+    const { nowMs, monotonicMs } = readClocks();
+    const elapsedMs = Math.max(
+      Math.abs(nowMs - promptStart.nowMs),
+      monotonicMs - promptStart.monotonicMs,
+    );
+    return elapsedMs > SYSTEM_PROMPT_TIMEOUT_MS;
+  }
+
   function handleAppStateChange(state) {
-    if (state === 'background' && systemPrompts.isOpen()) {
-      promptBackgroundedAtMs = clock.getNowMs();
+    // Android shows a prompt as another activity, and reports that exactly like leaving the app.
+    // iOS shows it inside the app, so 'background' always means that the user has left.
+    if (state === 'background' && platformName === 'android' && systemPrompts.isOpen()) {
+      promptStart = readClocks();
     } else if (state === 'background') {
       setAuthenticated(false);
     } else if (state === 'active') {
-      const absenceMs = Math.abs(clock.getNowMs() - (promptBackgroundedAtMs ?? clock.getNowMs()));
-      promptBackgroundedAtMs = null;
-      if (absenceMs > SYSTEM_PROMPT_TIMEOUT_MS) {
+      const hasTimedOut = promptStart !== null && hasPromptTimedOut();
+      promptStart = null;
+      if (hasTimedOut) {
         setAuthenticated(false);
       } else {
         updateLockState();
@@ -123,8 +141,9 @@ export function createAppLock(context) {
   }
 
   function handleSessionChange({ status }, previous) {
-    // Signing in has just proved who the user is.
-    isAuthenticated ||= previous.status === 'signedOut' && status === 'signedIn';
+    // Signing in has just proved who the user is, unless they left before it completed.
+    const hasSignedIn = previous.status === 'signedOut' && status === 'signedIn';
+    isAuthenticated ||= hasSignedIn && appState.getState() !== 'background';
     applySettings();
   }
 

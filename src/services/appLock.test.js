@@ -1,4 +1,5 @@
 import { createFakeDependencies } from '../../dev/fakes';
+import { MINUTE_MS } from '../domain/time';
 import { SYSTEM_PROMPT_TIMEOUT_MS } from './appLock';
 import { createAppServices } from './createAppServices';
 
@@ -22,12 +23,22 @@ async function leaveAndReturn(absenceMs = 0) {
   await flushTimers();
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  device = createFakeDependencies();
+async function signInOn(platformName) {
+  device = createFakeDependencies({ platformName, nowMs: Date.now() });
   device.api.handlers.createProfile = () => ({});
   await restartApp();
   await services.session.signIn();
+}
+
+async function enableAppLock() {
+  await services.appLock.setEnabled(true);
+  device.biometrics.promptTitles.length = 0;
+  device.biometrics.setDefaultResult('cancelled');
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  return signInOn('ios');
 });
 
 afterEach(async () => {
@@ -71,11 +82,7 @@ describe('while off', () => {
 });
 
 describe('while on', () => {
-  beforeEach(async () => {
-    await services.appLock.setEnabled(true);
-    device.biometrics.promptTitles.length = 0;
-    device.biometrics.setDefaultResult('cancelled');
-  });
+  beforeEach(enableAppLock);
 
   it('is locked as soon as the session is restored', async () => {
     await services?.stop();
@@ -112,18 +119,6 @@ describe('while on', () => {
     expect([isLocked(), device.biometrics.promptTitles.length]).toEqual([true, 1]);
   });
 
-  it('stays unlocked across a system prompt', async () => {
-    await services.systemPrompts.run(leaveAndReturn);
-
-    expect(isLocked()).toBe(false);
-  });
-
-  it('locks when a system prompt outlasts its timeout', async () => {
-    await services.systemPrompts.run(() => leaveAndReturn(SYSTEM_PROMPT_TIMEOUT_MS + 1));
-
-    expect(isLocked()).toBe(true);
-  });
-
   it('does not lock right after sign-in', async () => {
     await services.session.signOut();
     await restartApp();
@@ -131,6 +126,15 @@ describe('while on', () => {
     await services.session.signIn();
 
     expect(isLocked()).toBe(false);
+  });
+
+  it('locks when sign-in completes after the user has left the app', async () => {
+    await services.session.signOut();
+    device.api.handlers.createProfile = () => device.appState.setState('background');
+
+    await services.session.signIn();
+
+    expect(isLocked()).toBe(true);
   });
 
   it('stays on when authentication fails', async () => {
@@ -161,5 +165,85 @@ describe('while on', () => {
 
   it('hides the app in the app switcher', () => {
     expect(device.screenPrivacy.isEnabled()).toBe(true);
+  });
+});
+
+describe('during a system prompt on iOS', () => {
+  beforeEach(enableAppLock);
+
+  it('stays unlocked while the app is only inactive', async () => {
+    await services.systemPrompts.run(async () => {
+      device.appState.setState('inactive');
+      device.clock.advance(SYSTEM_PROMPT_TIMEOUT_MS + 1);
+      device.appState.setState('active');
+    });
+
+    expect(isLocked()).toBe(false);
+  });
+
+  it('locks when the user leaves the app', async () => {
+    await services.systemPrompts.run(leaveAndReturn);
+
+    expect(isLocked()).toBe(true);
+  });
+});
+
+describe('during a system prompt on Android', () => {
+  beforeEach(async () => {
+    await signInOn('android');
+    await enableAppLock();
+  });
+
+  it('stays unlocked for one minute in the background', async () => {
+    await services.systemPrompts.run(() => leaveAndReturn(MINUTE_MS));
+
+    expect(isLocked()).toBe(false);
+  });
+
+  it('locks after more than one minute in the background', async () => {
+    await services.systemPrompts.run(() => leaveAndReturn(MINUTE_MS + 1));
+
+    expect(isLocked()).toBe(true);
+  });
+
+  it('locks after the timeout although the clock was set back', async () => {
+    const startMs = device.clock.getNowMs();
+
+    await services.systemPrompts.run(async () => {
+      device.appState.setState('background');
+      device.clock.advance(SYSTEM_PROMPT_TIMEOUT_MS + 1);
+      device.clock.setNowMs(startMs);
+      device.appState.setState('active');
+    });
+
+    expect(isLocked()).toBe(true);
+  });
+
+  it('locks after the timeout although deep sleep paused the monotonic clock', async () => {
+    await services.systemPrompts.run(async () => {
+      device.appState.setState('background');
+      device.clock.setNowMs(device.clock.getNowMs() + SYSTEM_PROMPT_TIMEOUT_MS + 1);
+      device.appState.setState('active');
+    });
+
+    expect(isLocked()).toBe(true);
+  });
+
+  it('accepts a passcode that was entered after the timeout', async () => {
+    let resolvePrompt;
+    device.biometrics.queueResults(
+      new Promise((resolve) => {
+        resolvePrompt = resolve;
+      }),
+    );
+    await leaveAndReturn();
+    device.appState.setState('background');
+    device.clock.advance(SYSTEM_PROMPT_TIMEOUT_MS + 1);
+
+    resolvePrompt('success');
+    await flushTimers();
+    device.appState.setState('active');
+
+    expect(isLocked()).toBe(false);
   });
 });

@@ -1,6 +1,6 @@
 /**
- * Tracks the pickers, share sheets and prompts that the app opens. They can move the app to the
- * background, which must not count as the user leaving it.
+ * Tracks the pickers, share sheets and prompts that the app opens. On Android they move the app to
+ * the background, which must not count as the user leaving it.
  */
 export function createSystemPrompts() {
   let openCount = 0;
