@@ -1,7 +1,8 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 
 const CANCELLATION_ERRORS = ['user_cancel', 'app_cancel', 'system_cancel', 'user_fallback'];
-const UNAVAILABILITY_ERRORS = ['not_enrolled', 'not_available', 'passcode_not_set'];
+// 'not_available' is absent: Android also returns it for a sensor error or a missing activity.
+const UNAVAILABILITY_ERRORS = ['not_enrolled', 'passcode_not_set'];
 
 export function createBiometrics() {
   return {

@@ -56,6 +56,7 @@ describe('biometrics', () => {
     [{ success: true }, 'success'],
     [{ error: 'user_cancel' }, 'cancelled'],
     [{ error: 'lockout' }, 'failed'],
+    [{ error: 'not_available' }, 'failed'],
     [{ error: 'passcode_not_set' }, 'unavailable'],
   ])('maps the result %j to %s', async (nativeResult, expectedResult) => {
     LocalAuthentication.authenticateAsync.mockResolvedValue(nativeResult);
