@@ -30,7 +30,7 @@ export function createDeviceDependencies(entryDependencies) {
     platformName,
     appVersion: Constants.expoConfig.version,
     storage: AsyncStorage,
-    keychain: createKeychain({ errorReporter }),
+    keychain: createKeychain({ platformName, errorReporter }),
     crypto: createCrypto({
       nodeCrypto: QuickCrypto,
       Buffer: QuickCrypto.Buffer,

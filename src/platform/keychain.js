@@ -1,3 +1,4 @@
+import * as LocalAuthentication from 'expo-local-authentication';
 import * as Keychain from 'react-native-keychain';
 
 const USERNAME = 'valise';
@@ -17,7 +18,26 @@ function getBiometricOptions(name, promptTitle) {
   };
 }
 
-export function createKeychain({ errorReporter }) {
+/**
+ * Resolves with 'ok', 'cancelled' or 'unavailable'. The Android library prompts only when 5 seconds
+ * have passed since any authentication, a PIN included. This prompt also authorises its read.
+ */
+async function confirmAndroidBiometrics(name, promptTitle) {
+  if (!(await Keychain.hasGenericPassword({ service: name }))) {
+    return 'unavailable';
+  }
+  const { success, error } = await LocalAuthentication.authenticateAsync({
+    promptMessage: promptTitle,
+    biometricsSecurityLevel: 'strong',
+    disableDeviceFallback: true,
+  });
+  if (success) {
+    return 'ok';
+  }
+  return ['user_cancel', 'app_cancel'].includes(error) ? 'cancelled' : 'unavailable';
+}
+
+export function createKeychain({ platformName, errorReporter }) {
   function reportUnexpectedError(error) {
     if (UNEXPECTED_ERROR_CODES.includes(error.code)) {
       errorReporter.report(error);
@@ -43,6 +63,11 @@ export function createKeychain({ errorReporter }) {
 
   async function getBiometricSecret(name, promptTitle) {
     try {
+      const status =
+        platformName === 'android' ? await confirmAndroidBiometrics(name, promptTitle) : 'ok';
+      if (status !== 'ok') {
+        return { status };
+      }
       const credentials = await Keychain.getGenericPassword(getBiometricOptions(name, promptTitle));
       return credentials
         ? { status: 'ok', value: credentials.password }
@@ -57,6 +82,8 @@ export function createKeychain({ errorReporter }) {
   async function setBiometricSecret(name, value, promptTitle) {
     try {
       await setSecret(name + MARKER_SUFFIX, name);
+      // Android reuses the keystore key of an existing entry, even an invalidated one.
+      await Keychain.resetGenericPassword({ service: name });
       const result = await Keychain.setGenericPassword(USERNAME, value, {
         ...getBiometricOptions(name, promptTitle),
         accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,

@@ -1,3 +1,4 @@
+import * as LocalAuthentication from 'expo-local-authentication';
 import * as Keychain from 'react-native-keychain';
 import { createFakeErrorReporter } from '../../dev/fakes/systemServices';
 import { createKeychain } from './keychain';
@@ -5,12 +6,15 @@ import { createKeychain } from './keychain';
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('react-native-keychain/src/enums'),
   getGenericPassword: jest.fn(),
+  hasGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
   getAllGenericPasswordServices: jest.fn(),
 }));
+jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
 
-const keychain = createKeychain({ errorReporter: createFakeErrorReporter() });
+const errorReporter = createFakeErrorReporter();
+const keychain = createKeychain({ platformName: 'ios', errorReporter });
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -54,7 +58,10 @@ test('stores a biometric secret behind the currently enrolled biometrics', async
 test('removes a biometric secret that was stored without authentication', async () => {
   Keychain.setGenericPassword.mockResolvedValue({ storage: 'KeystoreAESGCM_NoAuth' });
   expect(await keychain.setBiometricSecret('name', 'secret', 'Lock note')).toBe(false);
-  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service: 'name' });
+  expect(Keychain.resetGenericPassword.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    Keychain.setGenericPassword.mock.invocationCallOrder.at(-1),
+  );
+  expect(Keychain.resetGenericPassword).toHaveBeenLastCalledWith({ service: 'name' });
 });
 
 test.each([
@@ -90,4 +97,53 @@ test('removes a biometric secret without the prompt that listing it needs on iOS
   await keychain.setBiometricSecret('valise/a/note', 'secret', 'Lock note');
   await keychain.removeSecrets('valise/a/');
   expect([...accessControls.keys()]).toEqual([]);
+});
+
+describe('on Android', () => {
+  const androidKeychain = createKeychain({ platformName: 'android', errorReporter });
+  const readSecret = () => androidKeychain.getBiometricSecret('name', 'Unlock note');
+
+  // The keystore answers without a prompt for 5 seconds after any authentication, a PIN included.
+  beforeEach(() => {
+    Keychain.hasGenericPassword.mockResolvedValue(true);
+    Keychain.getGenericPassword.mockResolvedValue({ password: 'secret' });
+  });
+
+  test('returns a biometric secret after a strong biometric without passcode fallback', async () => {
+    LocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
+    expect(await readSecret()).toEqual({ status: 'ok', value: 'secret' });
+    expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith({
+      promptMessage: 'Unlock note',
+      biometricsSecurityLevel: 'strong',
+      disableDeviceFallback: true,
+    });
+  });
+
+  test.each([
+    ['user_cancel', 'cancelled'],
+    ['lockout', 'unavailable'],
+  ])('withholds a biometric secret when the prompt ends with %s', async (error, status) => {
+    LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error });
+    expect(await readSecret()).toEqual({ status });
+  });
+
+  test('shows no prompt for a missing biometric secret', async () => {
+    Keychain.hasGenericPassword.mockResolvedValue(false);
+    expect(await readSecret()).toEqual({ status: 'unavailable' });
+    expect(LocalAuthentication.authenticateAsync).not.toHaveBeenCalled();
+  });
+
+  test('replaces a biometric secret whose keystore key is invalidated (N4)', async () => {
+    const invalidatedServices = new Set(['name']);
+    Keychain.resetGenericPassword.mockImplementation(async ({ service }) =>
+      invalidatedServices.delete(service),
+    );
+    Keychain.setGenericPassword.mockImplementation(async (_username, _password, { service }) => {
+      if (invalidatedServices.has(service)) {
+        throw Object.assign(new Error('Key invalidated'), { code: 'E_AUTH_INVALIDATED' });
+      }
+      return { storage: 'KeystoreAESGCM' };
+    });
+    expect(await androidKeychain.setBiometricSecret('name', 'secret', 'Lock note')).toBe(true);
+  });
 });
