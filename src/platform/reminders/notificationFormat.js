@@ -24,7 +24,8 @@ export const CHANNELS = {
 
 // On iOS a DATE trigger becomes a time interval, which ignores later corrections of the clock.
 function createCalendarTrigger(fireAt) {
-  const date = new Date(fireAt);
+  // A snooze that fired before its `fireAt` would look undelivered and be presented again.
+  const date = new Date(Math.ceil(fireAt / 1000) * 1000);
   return {
     type: SchedulableTriggerInputTypes.CALENDAR,
     timezone: 'UTC',

@@ -97,6 +97,14 @@ describe('notifications', () => {
     );
   });
 
+  it('rounds a calendar trigger up, so that it never fires before fireAt', async () => {
+    const { notifications } = createReminderAdapters({ platformName: 'ios' });
+
+    await notifications.schedule({ ...NOTIFICATION, fireAt: FIRE_AT + 900 });
+
+    expect(getLastRequest().trigger).toMatchObject({ minute: 5, second: 10 });
+  });
+
   it('presents a quiet reminder at once and without sound', async () => {
     await adapters.notifications.present({ ...NOTIFICATION, channel: 'quiet' });
 
