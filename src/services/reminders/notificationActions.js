@@ -18,8 +18,12 @@ function getHref({ action, notification: { sourceType, sourceId, linkedDocumentI
 
 /** Handles taps and action buttons. One response can arrive by listener, task and cold start. */
 export function createNotificationActions(context, { scheduler, reminders }) {
-  const { notifications, recordStore, records, clock, errorReporter } = context;
+  const { notifications, recordStore, records, appState, clock, errorReporter } = context;
   const openedKeys = new Set();
+  /** Outcomes that wait for a screen, e.g. behind the app lock. */
+  const pendingOutcomes = [];
+  let outcomeListener = null;
+  let unsubscribeFromResponses = null;
 
   /** Resolves with the log records to add, or null when there is nothing left to do. */
   async function applyAction({ action, notification }) {
@@ -77,5 +81,32 @@ export function createNotificationActions(context, { scheduler, reminders }) {
     return { href: getHref(response) };
   }
 
-  return { handleResponse };
+  async function receiveResponse(response) {
+    const outcome = await handleResponse(response).catch((error) => ({ error }));
+    if (outcomeListener) {
+      outcomeListener(outcome);
+    } else if (outcome.href || appState.getState() !== 'background') {
+      // The result of a button pressed with the app closed would be stale at the next launch.
+      pendingOutcomes.push(outcome);
+    }
+  }
+
+  /** Calls `listener` with each result of `handleResponse`, or `{ error }`, pending ones first. */
+  function subscribeToOutcomes(listener) {
+    outcomeListener = listener;
+    pendingOutcomes.splice(0).forEach((outcome) => listener(outcome));
+    return () => {
+      outcomeListener = null;
+    };
+  }
+
+  function start() {
+    unsubscribeFromResponses = notifications.subscribeToResponses(receiveResponse);
+    const launchResponse = notifications.takeLastResponse();
+    if (launchResponse) {
+      receiveResponse(launchResponse);
+    }
+  }
+
+  return { handleResponse, subscribeToOutcomes, start, stop: () => unsubscribeFromResponses() };
 }

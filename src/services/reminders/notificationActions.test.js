@@ -125,6 +125,17 @@ describe('background tasks', () => {
     expect(account.notifications.isPresented(notification.id)).toBe(false);
   });
 
+  it('keeps no outcome of a button pressed with the app closed for the next launch', async () => {
+    const { account, notification } = await deliverTaskReminder();
+    const { notificationActions } = await launchHeadless(account);
+    await account.notifications.respond(notification, 'snooze');
+    const listener = jest.fn();
+
+    notificationActions.subscribeToOutcomes(listener);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('removes a revoked shared document with the app closed (S2)', async () => {
     const { account } = await deliverTaskReminder();
     const document = { id: 'owner_visa', documentId: 'visa', ownerId: 'owner', revision: 1 };

@@ -40,7 +40,7 @@ async function pressAction({ device, random }) {
       device.oracle.expectSnooze(delivery, clock.getNowMs());
     }
     await notifications.respond(delivery, action);
-    const response = notifications.takeLastResponse();
+    const response = { action, notification: delivery };
     await services.notificationActions.handleResponse(response);
     await services.notificationActions.handleResponse(response);
     if (action === 'done') {
