@@ -39,6 +39,8 @@ export function createSession(context, createAccountServices) {
   async function closeAccount({ hasExpired }) {
     store.setState({ status: 'signedOut', user: null, hasExpired });
     await stopAccount();
+    // Stopping cancels the timers that would remove the plaintext copies of shared files.
+    await context.fileSystem.removeTemporaryFiles().catch(errorReporter.report);
   }
 
   function clearNotificationsAndShortcuts() {

@@ -41,6 +41,14 @@ async function expireSession() {
   await flushTimers();
 }
 
+/** Writes the plaintext copy that a system share leaves on Android, and resolves with its URI. */
+async function writeSharedCopy() {
+  await flushTimers();
+  const uri = device.fileSystem.getTemporaryUri('share', 'Passport.pdf');
+  await device.fileSystem.writeRange(uri, 0, new Uint8Array([1]));
+  return uri;
+}
+
 function throwAccountDeleted() {
   throw new AppError('account-deleted', 'The account is deleted');
 }
@@ -95,6 +103,15 @@ describe('sign-out', () => {
     expect(listAccountData()).toEqual([]);
   });
 
+  it('removes the plaintext copy of a shared file', async () => {
+    await signInWithDocument();
+    const uri = await writeSharedCopy();
+
+    await session.signOut();
+
+    expect(device.fileSystem.files.has(uri)).toBe(false);
+  });
+
   it('erases on a full disk', async () => {
     await signInWithDocument();
     device.storage.setFull(true);
@@ -126,6 +143,15 @@ describe('expired session', () => {
     await session.signIn();
 
     expect(await listDocuments()).toHaveLength(1);
+  });
+
+  it('removes the plaintext copy of a shared file', async () => {
+    await signInWithDocument();
+    const uri = await writeSharedCopy();
+
+    await expireSession();
+
+    expect(device.fileSystem.files.has(uri)).toBe(false);
   });
 
   it('shows another account none of the records', async () => {
