@@ -109,13 +109,15 @@ export function createRecords({ recordStore, clock, user, deviceId }) {
     return recordStore.getRecord(type, id) !== null;
   }
 
-  /** Stores a record that a callable returned. A late result never revives a deleted record. */
+  /** Stores a record that a callable returned. A late result never revives a removed record. */
   function applyServerRecord(type, record, { updateLocal: getNextLocal = (local) => local } = {}) {
     return recordStore.updateEntry(type, record.id, (entry) => {
-      if (entry === null && type in RECORD_TYPES) {
+      if (entry === null) {
         return null;
       }
-      const mergedEntry = mergeServerRecord(type, entry, record, deviceId);
+      // A permission changes without a new revision, so the listed one may be the later one.
+      const isListed = type === 'sharedDocument' && record.revision === entry.record.revision;
+      const mergedEntry = isListed ? entry : mergeServerRecord(type, entry, record, deviceId);
       return mergedEntry && replaceLocal(mergedEntry, getNextLocal(mergedEntry.local));
     });
   }

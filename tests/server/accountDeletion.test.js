@@ -79,9 +79,9 @@ test("a purge leaves nothing of the account and everything of another's", async 
   await viewer.call('addComment', { ...address, commentId: 'a', body: 'Hello' });
   server.nowMs += DAY_MS;
   await server.runJob('sendExpiryBackups');
+  await owner.call('deleteAccount');
   const before = await scanDatabase(server.firestore);
 
-  await owner.call('deleteAccount');
   await purgeAfterTokenExpiry();
 
   const removedPaths = Object.keys(pickMentions(before, /olivia/i));

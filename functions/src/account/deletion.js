@@ -1,14 +1,19 @@
 import { toTimestamp } from '../../../src/domain/time';
 import { getDeletionMarkerRef, getProfileRef } from '../common/references';
 import { FORMAT_VERSION } from '../common/storedFormat';
+import { renewRecipientVersions } from '../sharing/sharedVersions';
 import { findAuthUser } from './authUsers';
 
 export async function hasDeletionMarker(firestore, userId) {
   return (await getDeletionMarkerRef(firestore, userId).get()).exists;
 }
 
-/** Deletes the Auth user, so that the next sign-in creates an account with a new id. */
-export async function deleteAuthUser({ firestore, auth, nowMs }, userId) {
+/**
+ * Runs the steps that cannot share the marker's transaction, and sets `authDeletedAt` last. Deleting
+ * the Auth user makes the next sign-in create an account with a new id.
+ */
+export async function finishDeletion({ firestore, auth, nowMs }, userId) {
+  await renewRecipientVersions(firestore, userId);
   await findAuthUser(auth.deleteUser(userId));
   await firestore.runTransaction(async (transaction) => {
     const marker = await transaction.get(getDeletionMarkerRef(firestore, userId));
@@ -40,7 +45,7 @@ export async function deleteAccount(input, context) {
       transaction.update(profile.ref, { deletionRequestedAt: requestedAt, pushToken: null });
     }
   });
-  await deleteAuthUser(context, userId);
+  await finishDeletion(context, userId);
   return {};
 }
 

@@ -6,12 +6,13 @@ import {
   getProfileRef,
   getRateLimitsRef,
   getRecordsRef,
+  getSharedVersionRef,
 } from '../common/references';
 import { parseSnapshot, readAll } from '../common/storedFormat';
 import { deleteAllChunks } from '../files/chunkStore';
 import { discardUpload } from '../files/storedFiles';
 import { isEntryLive, writeEntry } from '../records/entries';
-import { deleteAuthUser } from './deletion';
+import { finishDeletion } from './deletion';
 import { isProfileActive } from './profiles';
 
 /** An ID token lasts one hour, and only the marker refuses it once the Auth user is deleted. */
@@ -41,6 +42,7 @@ async function purgeOwnData(firestore, userId) {
   });
   await deleteResults(firestore, getRecordsRef(firestore, userId), RECORD_BATCH_SIZE);
   await deleteResults(firestore, getRateLimitsRef(firestore, userId));
+  await getSharedVersionRef(firestore, userId).delete();
   await getProfileRef(firestore, userId).delete();
 }
 
@@ -92,7 +94,7 @@ async function purgeAccount(context, markerSnapshot) {
   const userId = markerSnapshot.id;
   const { authDeletedAt } = parseSnapshot(markerSnapshot);
   if (authDeletedAt === null) {
-    await deleteAuthUser(context, userId);
+    await finishDeletion(context, userId);
   }
   await purgeOwnData(firestore, userId);
   await purgeContributions(firestore, userId);

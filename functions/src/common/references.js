@@ -44,6 +44,10 @@ export function getGrantRef(firestore, { ownerId, documentId, recipientUserId })
   return firestore.collection('grants').doc(`${ownerId}_${documentId}_${recipientUserId}`);
 }
 
+export function getSharedVersionRef(firestore, userId) {
+  return firestore.collection('sharedVersions').doc(userId);
+}
+
 export function getShareLinkRef(firestore, { ownerId, documentId, linkId }) {
   return firestore.collection('shareLinks').doc(`${ownerId}_${documentId}_${linkId}`);
 }

@@ -7,6 +7,7 @@ import { getFileRef } from '../common/references';
 import { writeEntry } from '../records/entries';
 import { requireAccess } from '../sharing/access';
 import { toSharedDocument } from '../sharing/sharedDocuments';
+import { readRecipientIds, renewSharedVersions } from '../sharing/sharedVersions';
 import {
   FILE_FIELDS,
   listFileKeys,
@@ -29,11 +30,14 @@ export function getRestorableFile({ previousFile }, nowMs) {
  * and returns the written entry. Call it after the other reads of `transaction`.
  */
 export async function writeFileChanges(transaction, context, options) {
+  const { firestore } = context;
   const { ownerProfile, entry, changes, replacedById = null } = options;
   const record = { ...entry.record, ...changes };
   const releasedKeys = difference(listReferencedKeys(entry.record), listReferencedKeys(record));
+  const recipientIds = await readRecipientIds(transaction, firestore, entry);
   const releasedBytes = await releaseFiles(transaction, context, releasedKeys);
-  return writeEntry(transaction, context.firestore, {
+  renewSharedVersions(transaction, firestore, recipientIds);
+  return writeEntry(transaction, firestore, {
     profile: ownerProfile,
     entry: { ...entry, record, replacedById, cleanUpAt: record.previousFile?.expiresAt ?? null },
     addedFileBytes: -releasedBytes,

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 import { FILE_CHUNK_BYTES } from '../../../src/domain/limits';
 import { getRecordsRef } from '../common/references';
 import { parseSnapshot } from '../common/storedFormat';
+import { readSharedVersion } from '../sharing/sharedVersions';
 
 export const MAX_PAGE_CHANGE_COUNT = 500;
 // A page must download within the call timeout, as a file chunk must.
@@ -16,8 +17,7 @@ function getQuerySize(changeCount, pageBytes) {
   return clamp(Math.ceil(fittingCount), MIN_QUERY_SIZE, MAX_QUERY_SIZE);
 }
 
-/** Returns the caller's records and tombstones written after `cursor`, oldest first. */
-export async function listChanges(input, { firestore, userId }) {
+async function readPage(input, { firestore, userId }) {
   const changes = [];
   let { cursor } = input;
   let pageBytes = 0;
@@ -43,4 +43,16 @@ export async function listChanges(input, { firestore, userId }) {
       return { changes, cursor, hasMore: false };
     }
   }
+}
+
+/**
+ * Returns the caller's records and tombstones written after `cursor`, oldest first, and the
+ * `sharedVersion` that tells the device whether it has to call `listShared`.
+ */
+export async function listChanges(input, context) {
+  const [page, sharedVersion] = await Promise.all([
+    readPage(input, context),
+    readSharedVersion(context.firestore, context.userId),
+  ]);
+  return { ...page, sharedVersion };
 }

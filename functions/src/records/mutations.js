@@ -8,6 +8,7 @@ import { assertOwnProfileActive } from '../account/profiles';
 import { getProfileRef, getRecordRef } from '../common/references';
 import { readAll, replaceLoneSurrogates } from '../common/storedFormat';
 import { listReferencedKeys, releaseFiles } from '../files/storedFiles';
+import { readRecipientIds, renewSharedVersions } from '../sharing/sharedVersions';
 import { createEntry, createRecord, isEntryLive, writeEntry } from './entries';
 
 function assertNotSystemFolder(type, id) {
@@ -66,7 +67,7 @@ export function saveRecord(type, mutation, context) {
   const { firestore, nowMs } = context;
   assertAtomicFieldsComplete(type, mutation.changes);
 
-  return runMutation(type, mutation, context, (state) => {
+  return runMutation(type, mutation, context, async (state) => {
     const { transaction, profile, entry, mutationIds, isNew } = state;
     const changes = getUnappliedChanges(entry.record, mutation);
     const isNoteContentChange = type === 'note' && hasAtomicChange(type, changes);
@@ -90,6 +91,8 @@ export function saveRecord(type, mutation, context) {
         contentRevisions: { ...contentRevisions, [mutation.deviceId]: revision + 1 },
       }),
     };
+    const recipientIds = await readRecipientIds(transaction, firestore, entry);
+    renewSharedVersions(transaction, firestore, recipientIds);
     const writtenEntry = writeEntry(transaction, firestore, {
       profile,
       entry: { ...entry, record: changedRecord },
@@ -113,11 +116,13 @@ export function deleteRecord(type, mutation, context) {
       return toResult(entry);
     }
     const { id, revision } = entry.record;
+    const recipientIds = await readRecipientIds(transaction, firestore, entry);
     const releasedBytes = await releaseFiles(
       transaction,
       context,
       listReferencedKeys(entry.record),
     );
+    renewSharedVersions(transaction, firestore, recipientIds);
     const writtenEntry = writeEntry(transaction, firestore, {
       profile,
       entry: {

@@ -1,6 +1,6 @@
 import { AppError } from '../../../src/domain/errors';
 import { assertOwnProfileActive, isProfileActive } from '../account/profiles';
-import { getDocumentRef, getGrantRef, getProfileRef } from '../common/references';
+import { getDocumentRef, getGrantRef, getProfileRef, queryByDocument } from '../common/references';
 import { readAll } from '../common/storedFormat';
 import { isEntryLive } from '../records/entries';
 
@@ -8,6 +8,10 @@ const ROLE_RANKS = { none: 0, view: 1, edit: 2, owner: 3 };
 
 export function isGrantActive(grant) {
   return grant !== null && grant.revokedAt === null;
+}
+
+export function queryActiveGrants(firestore, address) {
+  return queryByDocument(firestore, 'grants', address).where('revokedAt', '==', null);
 }
 
 /** Returns whether the document in `entry` exists for anyone: neither it nor its owner is deleted. */

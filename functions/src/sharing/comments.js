@@ -11,6 +11,7 @@ import {
 } from '../common/storedFormat';
 import { requireAccess } from './access';
 import { countAttempt } from './rateLimits';
+import { readRecipientIds, renewSharedVersions } from './sharedVersions';
 
 export const COMMENT_PAGE_SIZE = 50;
 
@@ -34,6 +35,7 @@ export function addComment(input, context) {
       throw new AppError('conflict', `commentId ${commentId} belongs to another author`);
     }
     assertWithinLimit('documentCommentCount', entry.commentCount + 1);
+    const recipientIds = await readRecipientIds(transaction, firestore, entry);
     await countAttempt(transaction, context, 'hourlyCommentCount');
 
     const comment = {
@@ -52,6 +54,7 @@ export function addComment(input, context) {
       commentCount: entry.commentCount + 1,
       commentSequence: comment.sequence,
     });
+    renewSharedVersions(transaction, firestore, recipientIds);
     return { comment: toCommentSummary(comment) };
   });
 }

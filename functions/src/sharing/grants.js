@@ -4,10 +4,16 @@ import { assertWithinLimit } from '../../../src/domain/limits';
 import { toTimestamp } from '../../../src/domain/time';
 import { findAuthUser } from '../account/authUsers';
 import { isProfileActive } from '../account/profiles';
-import { getGrantRef, getProfileRef, queryByDocument } from '../common/references';
+import { getGrantRef, getProfileRef } from '../common/references';
 import { FORMAT_VERSION, readAll, readOne } from '../common/storedFormat';
-import { isGrantActive, requireAccess, requireShareableDocument } from './access';
+import {
+  isGrantActive,
+  queryActiveGrants,
+  requireAccess,
+  requireShareableDocument,
+} from './access';
 import { countAttempt } from './rateLimits';
+import { renewSharedVersions } from './sharedVersions';
 
 /** Returns what the owner sees of `grant`. */
 export function toGrantSummary(grant) {
@@ -19,10 +25,6 @@ export function toGrantSummary(grant) {
     'permission',
     'createdAt',
   ]);
-}
-
-export function queryActiveGrants(firestore, address) {
-  return queryByDocument(firestore, 'grants', address).where('revokedAt', '==', null);
 }
 
 function createRecipientNotFoundError() {
@@ -96,6 +98,7 @@ export async function grantAccess(input, context) {
       revocationCount,
     };
     transaction.set(grantRef, grant);
+    renewSharedVersions(transaction, firestore, [recipientUserId]);
     return { grant: toGrantSummary(grant) };
   });
 }
@@ -113,6 +116,9 @@ export function revokeGrant(input, context) {
         revokedAt: grant.revokedAt ?? toTimestamp(nowMs),
         revocationCount: getRevocationCount(grant) + 1,
       });
+    }
+    if (isGrantActive(grant)) {
+      renewSharedVersions(transaction, firestore, [grant.recipientUserId]);
     }
     return {};
   });

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import { isProfileActive } from '../account/profiles';
 import { getProfileRef } from '../common/references';
 import { parseSnapshot, readAll } from '../common/storedFormat';
-import { requireAccess } from './access';
-import { queryActiveGrants, toGrantSummary } from './grants';
+import { queryActiveGrants, requireAccess } from './access';
+import { toGrantSummary } from './grants';
 import { queryActiveLinks, toLinkSummary } from './shareLinks';
 
 async function readOldestFirst(query) {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDocumentListState } from '../../hooks/documents/useDocumentListState';
 import { useSheetTarget } from '../../hooks/documents/useSheetTarget';
-import { useServices } from '../../hooks/useServices';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme';
 import Fab from '../common/Fab';
@@ -18,8 +17,7 @@ import FolderSheet from './FolderSheet';
 export default function DocumentList({ documents, folderNames, search }) {
   const { t } = useTranslation();
   const listState = useDocumentListState();
-  const { sharedDocuments } = useServices();
-  const refreshProps = useSyncRefresh(sharedDocuments.refresh);
+  const refreshProps = useSyncRefresh();
   const actionSheet = useSheetTarget();
   const folderSheet = useSheetTarget();
   const listRef = useRef(null);

@@ -65,13 +65,9 @@ export function createUploadQueue(context) {
         onProgress,
         assertCurrent,
       });
-      const type = getDocumentRecordType(document);
-      // A shared document that was revoked during the call must not come back.
-      if (recordStore.hasEntry(type, document.id)) {
-        await records.applyServerRecord(type, record, {
-          updateLocal: createUpdater(document, removeUpload),
-        });
-      }
+      await records.applyServerRecord(getDocumentRecordType(document), record, {
+        updateLocal: createUpdater(document, removeUpload),
+      });
     } catch (error) {
       handleError(error);
       const isWaiting =

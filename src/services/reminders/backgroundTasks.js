@@ -21,7 +21,7 @@ export function registerBackgroundTasks({ backgroundTasks, session, errorReporte
       await reminders.reconcile();
       await sync.run();
       await reminders.reconcile();
-      await sharedDocuments.refresh();
+      await sharedDocuments.waitUntilIdle();
       await Promise.all([uploads.run(), files.runMaintenance()]);
     });
   }

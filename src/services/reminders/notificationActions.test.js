@@ -144,6 +144,7 @@ describe('background tasks', () => {
     await sharedDocuments.refresh();
     expect(recordStore.listRecords('sharedDocument')).toHaveLength(1);
     account.api.handlers.listShared = () => ({ documents: [], hasMore: false });
+    account.api.handlers.listChanges = () => ({ changes: [], cursor: 0, sharedVersion: 'revoked' });
 
     await account.backgroundTasks.runSyncTask();
 

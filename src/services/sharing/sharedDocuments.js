@@ -1,15 +1,24 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { reportPermanentError } from '../errorReporting';
-import { subscribeToResume } from '../subscribeToResume';
+import pLimit from 'p-limit';
+import { reportFileError, reportPermanentError } from '../errorReporting';
+
+const LISTED_VERSION_VALUE = 'sharedVersion';
 
 /**
  * Mirrors the documents shared with this account as `sharedDocument` records. Its query lives
- * outside React, so that a revoked document leaves the device whichever screen is open.
+ * outside React, so that a revoked document leaves the device whichever screen is open. A sync
+ * starts a listing only when the server's shared version differs from that of the stored one.
  */
 export function createSharedDocuments(context) {
-  const { api, recordStore, records, errorReporter } = context;
+  const { api, recordStore, records, sync, errorReporter } = context;
   const queryClient = new QueryClient();
-  let unsubscribeFromResume = null;
+  const enqueueReplacement = pLimit(1);
+  const enqueueCheck = pLimit(1);
+  let serverVersion;
+  let unsubscribeFromSync = null;
+
+  const hasUnreadableEntries = () =>
+    recordStore.state.getState().unreadableIds.sharedDocument.size > 0;
 
   async function listAllPages(signal) {
     const documents = [];
@@ -21,7 +30,7 @@ export function createSharedDocuments(context) {
     return documents;
   }
 
-  async function replaceRecords(documents) {
+  async function replaceRecords(documents, version) {
     const listedIds = new Set(documents.map(({ id }) => id));
     // Removals come first: they free space, and must not depend on a write that can fail.
     for (const { id } of recordStore.listRecords('sharedDocument')) {
@@ -30,15 +39,21 @@ export function createSharedDocuments(context) {
       }
     }
     await records.applyServerRecords('sharedDocument', documents);
+    // Unreadable entries are skipped, so the records do not match `version` while there are any.
+    if (!hasUnreadableEntries()) {
+      await recordStore.writeValue(LISTED_VERSION_VALUE, { version });
+    }
   }
 
   async function mirrorListing({ signal }) {
     try {
       await recordStore.waitUntilLoaded();
+      // A change during the listing leaves this version outdated, so the next sync lists again.
+      const version = serverVersion;
       const documents = await listAllPages(signal);
       // Only a complete listing proves that a missing document is no longer shared.
       if (!signal.aborted) {
-        await replaceRecords(documents);
+        await enqueueReplacement(replaceRecords, documents, version);
       }
       return documents.length;
     } catch (error) {
@@ -66,19 +81,36 @@ export function createSharedDocuments(context) {
     await observer.refetch();
   }
 
+  async function isListingCurrent() {
+    if (observer.getCurrentResult().isError || hasUnreadableEntries()) {
+      return false;
+    }
+    return (await recordStore.readValue(LISTED_VERSION_VALUE))?.version === serverVersion;
+  }
+
+  async function refreshIfOutdated() {
+    if (!(await isListingCurrent())) {
+      await refresh();
+    }
+  }
+
   function start() {
-    unsubscribeFromResume = subscribeToResume(context, refresh);
-    refresh();
+    unsubscribeFromSync = sync.subscribeToSharedVersion(({ version }) => {
+      serverVersion = version;
+      enqueueCheck(refreshIfOutdated).catch((error) => reportFileError(errorReporter, error));
+    });
   }
 
   function stop() {
-    unsubscribeFromResume?.();
+    unsubscribeFromSync?.();
     unsubscribeFromQuery();
     queryClient.clear();
   }
 
   return {
     refresh,
+    /** Resolves once every listing that a sync has started so far has ended. */
+    waitUntilIdle: () => enqueueCheck(() => undefined),
     getQueryResult: () => observer.getCurrentResult(),
     subscribe: observer.subscribe,
     start,

@@ -5,7 +5,7 @@ const CHECKPOINT_VALUE = 'syncCheckpoint';
 const INITIAL_CHECKPOINT = { cursor: 0, completedAt: null };
 
 /** Downloads the account's changes, page by page, from a persisted cursor. */
-export function createChangePuller({ api, recordStore, records, clock }) {
+export function createChangePuller({ api, recordStore, records, clock }, { onSharedVersion }) {
   let checkpoint = null;
 
   function hasUnreadableEntries() {
@@ -39,6 +39,7 @@ export function createChangePuller({ api, recordStore, records, clock }) {
     let page;
     do {
       page = await api.call('listChanges', { cursor: checkpoint.cursor });
+      onSharedVersion(page.sharedVersion);
       for (const type of Object.keys(RECORD_TYPES)) {
         const typeChanges = page.changes.filter((change) => change.type === type);
         await records.applyServerRecords(

@@ -10,7 +10,10 @@ import { createMutationPusher } from './mutationPusher';
 /** Decides when to exchange changes with the server, and reports the state of that. */
 export function createSync(context) {
   const { recordStore, records, network, clock, errorReporter } = context;
-  const puller = createChangePuller(context);
+  const sharedVersions = createStore(() => ({}));
+  const puller = createChangePuller(context, {
+    onSharedVersion: (version) => sharedVersions.setState({ version }),
+  });
   const pusher = createMutationPusher(context, { onWriteStored: puller.skipOwnChange });
   const backoff = createBackoff(run);
   const store = createStore(() => ({
@@ -116,5 +119,5 @@ export function createSync(context) {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { store, run, retry, start, stop };
+  return { store, run, retry, subscribeToSharedVersion: sharedVersions.subscribe, start, stop };
 }

@@ -12,6 +12,7 @@ export const COLLECTION_IDS = [
   'rateLimits',
   'records',
   'shareLinks',
+  'sharedVersions',
   'users',
 ];
 

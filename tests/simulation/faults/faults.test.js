@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import * as mutations from '../../../functions/src/records/mutations';
+import * as sharedVersions from '../../../functions/src/sharing/sharedVersions';
 import * as entry from '../../../src/domain/entry';
 import * as fileRetention from '../../../src/domain/fileRetention';
 import * as noteConflict from '../../../src/domain/noteConflict';
@@ -21,8 +22,8 @@ test('a seed replays exactly', async () => {
   async function recordTrace() {
     const lines = [];
     await simulateFaults({ seed: 1, writeTrace: (line) => lines.push(line) });
-    // The server's download tokens are random and influence nothing.
-    return lines.map((line) => line.replace(/downloadFile\/[\w-]+/, ''));
+    // The server's download tokens and shared versions are random and influence nothing.
+    return lines.map((line) => line.replace(/(downloadFile\/|"sharedVersion":")[\w-]+/, ''));
   }
 
   expect(await recordTrace()).toEqual(await recordTrace());
@@ -89,6 +90,11 @@ const INJECTED_FAULTS = [
         ...create(context),
         removeSharedDocument: async () => undefined,
       })),
+  },
+  {
+    fault: 'a change to a document renews no shared version',
+    invariant: /no-revoked-document|convergence/,
+    inject: () => wrapExport(sharedVersions, 'readRecipientIds', async () => []),
   },
   {
     fault: 'pinned files are not downloaded',

@@ -14,6 +14,9 @@ export function switchApps({ phone }) {
 
 export function pullToRefresh({ phone }) {
   phone.services.sync.run();
+}
+
+export function openSharedTab({ phone }) {
   phone.services.sharedDocuments.refresh();
 }
 

@@ -10,6 +10,7 @@ const ENVIRONMENT_WEIGHTS = {
   toggleNetwork: 5,
   switchApps: 4,
   pullToRefresh: 6,
+  openSharedTab: 2,
   skewClock: 1,
   toggleFullDisk: 3,
   scheduleKill: 3,
