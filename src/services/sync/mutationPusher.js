@@ -79,6 +79,15 @@ export function createMutationPusher(context, { onWriteStored }) {
     }
   }
 
+  /** Finishes the conflict copies that a kill interrupted. It makes no call. */
+  async function resolveNoteConflicts() {
+    for (const { type, id } of listSendableEntries()) {
+      if (needsConflictCopy(recordStore.getEntry(type, id))) {
+        await resolveNoteConflict(context, id);
+      }
+    }
+  }
+
   async function clearMutationErrors() {
     for (const { type, id, entry } of recordStore.state.getState().pendingEntries) {
       if (entry.pending.error !== null) {
@@ -89,6 +98,7 @@ export function createMutationPusher(context, { onWriteStored }) {
 
   return {
     pushMutations,
+    resolveNoteConflicts,
     clearMutationErrors,
     hasSendableEntries: () => listSendableEntries().length > 0,
   };

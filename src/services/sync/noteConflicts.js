@@ -32,7 +32,8 @@ function createCopyEntry(copyId, { record, pending }, deviceId) {
 
 /**
  * Moves this device's content of the note `originalId` to a conflict copy and adopts the server's.
- * If the content changes before the writes start, it does nothing and the conflict remains.
+ * If the content changes before the writes start, or a write fails, the conflict remains and there
+ * is no copy.
  */
 export async function resolveNoteConflict(context, originalId) {
   const { recordStore, records, deviceId } = context;
@@ -59,9 +60,21 @@ export async function resolveNoteConflict(context, originalId) {
     return adoptConflictingNote(original, deviceId);
   }
 
-  // Queued together, so that no save of an open editor comes between the two writes.
+  /** Text left in both notes would stay readable in one after the user has locked the other. */
+  function rollBackCopy(copy) {
+    const isUnchanged = copy?.lastMutationId === 1 && copy.record.revision === 0;
+    if (!isUnchanged || !isCurrent(getOriginal())) {
+      return copy;
+    }
+    // The reversed ids return an open editor to the original.
+    records.announceConflict({ originalId: copyId, copyId: originalId });
+    return null;
+  }
+
+  // Queued together, so that no save of an open editor comes between the writes.
   await Promise.all([
     recordStore.updateEntry('note', copyId, (copy) => copy ?? createCopy()),
     recordStore.updateEntry('note', originalId, adoptServerContent),
+    recordStore.updateEntry('note', copyId, rollBackCopy),
   ]);
 }

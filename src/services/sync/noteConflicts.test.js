@@ -1,5 +1,7 @@
 import { buildNoteFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
+import { NOTE_PASSWORD, openEditor } from '../../../tests/support/notes';
+import { createNoteServices } from '../notes';
 
 const NOTE = {
   ...buildNoteFields({ body: 'Lisbon' }),
@@ -34,7 +36,7 @@ async function syncOnline({ network, sync }) {
 
 /** Resolves with an offline account whose unsent text is for a note that is now locked. */
 async function createConflict() {
-  const account = await createTestAccount();
+  const account = await createTestAccount({ features: [createNoteServices] });
   serveNote(account, NOTE);
   await account.sync.run();
   account.network.setOnline(false);
@@ -60,23 +62,51 @@ it('sends no plaintext of a note that the pull shows as locked', async () => {
   expect(JSON.stringify(account.api.calls)).not.toContain('22C');
 });
 
-it('makes one copy when it is interrupted between its two writes', async () => {
-  const interruptedAccount = await createConflict();
-  const { storage } = interruptedAccount;
-  storage.interceptWrites((key) => {
-    if (key.includes('/note/') && !key.endsWith('/trip')) {
-      storage.interceptWrites(() => storage.setFull(true));
-    }
+describe('when the write of the original fails after that of the copy', () => {
+  /** Syncs and goes offline. Once the copy exists, each write for which `isFailing(key)` fails. */
+  async function syncWithFailure(account, isFailing) {
+    account.storage.interceptWrites((key) => {
+      const hasCopy = account.recordStore.listRecords('note').length === 2;
+      if (hasCopy && isFailing(key)) {
+        throw new Error('SQLITE_FULL');
+      }
+    });
+    await syncOnline(account);
+    expect(account.sync.store.getState().error.code).toBe('storage-full');
+    account.network.setOnline(false);
+    account.storage.interceptWrites(null);
+  }
+
+  it('a lock in the open editor leaves the text in no note', async () => {
+    const account = await createConflict();
+    const editor = openEditor(account, 'trip');
+    await syncWithFailure(account, (key) => key.endsWith('/trip'));
+    account.sync.stop();
+
+    await editor.setLock({ password: NOTE_PASSWORD, usesBiometrics: false });
+
+    expect(JSON.stringify(account.recordStore.listRecords('note'))).not.toContain('22C');
   });
-  await syncOnline(interruptedAccount);
-  expect(interruptedAccount.sync.store.getState().error.code).toBe('storage-full');
-  storage.interceptWrites(null);
-  storage.setFull(false);
 
-  const account = await interruptedAccount.restart();
-  await account.sync.run();
+  it('the next sync makes one copy', async () => {
+    const account = await createConflict();
+    await syncWithFailure(account, (key) => key.endsWith('/trip'));
 
-  expectResolvedConflict(account);
+    await syncOnline(account);
+
+    expectResolvedConflict(account);
+  });
+
+  it('an offline restart finishes with the copy that an interruption left', async () => {
+    const interruptedAccount = await createConflict();
+    await syncWithFailure(interruptedAccount, () => true);
+    expect(interruptedAccount.recordStore.listRecords('note')).toHaveLength(2);
+
+    const account = await interruptedAccount.restart();
+    await account.sync.run();
+
+    expectResolvedConflict(account);
+  });
 });
 
 it('refuses a save that was queued for the content that has moved to the copy', async () => {
