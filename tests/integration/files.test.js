@@ -9,6 +9,10 @@ import { createSignedInDevice } from '../support/createTestDevice';
 import { computeSha256, readFileSha256 } from '../support/files/readFile';
 import { waitUntil } from '../support/waitUntil';
 
+// A 20 MB file takes 80 sequential calls to emulators that other suites are using too.
+const UPLOAD_TIMEOUT_MS = 180_000;
+jest.setTimeout(UPLOAD_TIMEOUT_MS + 60_000);
+
 const getDocument = (device, id) => device.getServices().recordStore.getRecord('document', id);
 const countRequests = (device, name) =>
   device.connection.requests.filter((request) => request.name === name).length;
@@ -19,8 +23,21 @@ function waitForStatus(device, id, status) {
       const document = getDocument(device, id);
       return document && getUploadStatus(document) === status && document;
     },
-    { timeoutMs: 80_000 },
+    { timeoutMs: UPLOAD_TIMEOUT_MS },
   );
+}
+
+/** Resolves once the server has handled `callCount` calls of `functionName`. The last never returns. */
+function withholdResponse({ dependencies: { api } }, functionName, callCount = 1) {
+  const { call } = api;
+  let handledCount = 0;
+  return new Promise((resolve) => {
+    api.call = async (name, input) => {
+      const result = await call(name, input);
+      const isWithheld = name === functionName && (handledCount += 1) === callCount;
+      return isWithheld ? new Promise(() => resolve()) : result;
+    };
+  });
 }
 
 async function uploadDocument(device, bytes, fields) {
@@ -68,9 +85,9 @@ test.each(['saveDocument', 'uploadChunk', 'replaceFile'])(
       expiryDate: '2031-03-01',
     };
     const device = await createSignedInDevice();
-    device.connection.dropNextResponse(functionName);
+    const committed = withholdResponse(device, functionName);
     const { id } = await addDocumentWithFile(device.getServices(), fields, { bytes });
-    await waitUntil(() => countRequests(device, functionName) > 0);
+    await committed;
     await device.restart();
     await waitForStatus(device, id, 'ready');
 
@@ -81,17 +98,17 @@ test.each(['saveDocument', 'uploadChunk', 'replaceFile'])(
   },
 );
 
-test('an upload that a relaunch interrupts sends each chunk about once', async () => {
+test('an upload that a relaunch interrupts sends each chunk once', async () => {
   const chunkCount = 8;
   const imageCount = 2;
   const bytes = createPdfBytes({ sizeBytes: chunkCount * FILE_CHUNK_BYTES });
   const device = await createSignedInDevice();
+  const committed = withholdResponse(device, 'uploadChunk', chunkCount / 2);
   const { id } = await addDocumentWithFile(device.getServices(), {}, { bytes });
-  await waitUntil(() => countRequests(device, 'uploadChunk') >= chunkCount / 2);
+  await committed;
   await device.restart();
   await waitForStatus(device, id, 'ready');
-  // The chunk that was in flight may be sent again.
-  expect(countRequests(device, 'uploadChunk')).toBeLessThanOrEqual(imageCount + chunkCount + 1);
+  expect(countRequests(device, 'uploadChunk')).toBe(imageCount + chunkCount);
 });
 
 test('an unfinished replacement leaves other phones with the old file (X3)', async () => {

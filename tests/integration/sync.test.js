@@ -98,6 +98,7 @@ it('sends a change that was saved offline before a restart', async () => {
 it('erases a phone that returns after the account was deleted on another (X4)', async () => {
   const [first, second] = await createPhones();
   const { user, records, reminders, notifications, storage, fileSystem } = second.getServices();
+  second.dependencies.clock.setNowMs(Date.parse('2031-02-01T12:00:00Z'));
   notifications.setPermission('granted');
   await records.saveRecord('item', 'task', { reminderOffsetsMin: [5] });
   await reminders.reconcile();

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { LIMITS } from '../../src/domain/limits';
-import { listDocuments, writeDocuments } from './support/database';
+import { dumpDatabase, listDocuments, restoreDatabase, writeDocuments } from './support/database';
 import { buildValidInputs, createScenario } from './support/scenario';
 import { createTestServer } from './support/testServer';
 
@@ -8,17 +8,18 @@ let server;
 let scenario;
 let users;
 let inputs;
+let initialDump;
 
-beforeEach(async () => {
+beforeAll(async () => {
   server = createTestServer();
   scenario = await createScenario(server);
   ({ users } = scenario);
   inputs = buildValidInputs(scenario);
+  initialDump = await dumpDatabase(server.firestore);
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await server.close();
-});
+beforeEach(() => restoreDatabase(server, initialDump));
+afterEach(() => jest.restoreAllMocks());
+afterAll(() => server.close());
 
 const readVersion = async (user) => (await user.call('listChanges', { cursor: 0 })).sharedVersion;
 
