@@ -1,4 +1,5 @@
 import debounce from 'lodash/debounce';
+import find from 'lodash/find';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
@@ -77,6 +78,17 @@ export function createNoteEditor(
     }
   }
 
+  /** Continues in the copy that sync made of this device's version after a conflict. */
+  function continueInCopy({ originalId, copyId }) {
+    const copy = recordStore.getRecord('note', copyId);
+    if (originalId === store.getState().noteId && copy) {
+      base = { ...base, body: copy.body };
+      store.setState({ noteId: copyId });
+      followRecord();
+      scheduleSave();
+    }
+  }
+
   async function saveAsNewNote(text, targetLock, metadata, options) {
     const fields = { ...EMPTY_METADATA, ...metadata, ...cipher.createContent(text, targetLock) };
     const note = await records.saveRecord('note', crypto.createId(), fields, options);
@@ -90,6 +102,12 @@ export function createNoteEditor(
   async function saveChanges({ id, body, locked }, text, targetLock, metadata) {
     const hasNewContent = text !== base.text || targetLock !== lock;
     if (hasNewContent && body !== base.body) {
+      // An editor that opens while sync moves its text misses the announcement of the copy.
+      const copy = find(recordStore.listRecords('note'), { conflictOf: id, body: base.body });
+      if (copy) {
+        continueInCopy({ originalId: id, copyId: copy.id });
+        return false;
+      }
       // Another version arrived while this text was unsaved, so the conflict is already known.
       const isHeld = locked && targetLock === null;
       await saveAsNewNote(text, targetLock, { ...metadata, conflictOf: id }, { isHeld });
@@ -204,6 +222,7 @@ export function createNoteEditor(
     store,
     flush,
     followRecord,
+    continueInCopy,
     setText: (text) => editDraft({ text }),
     setMetadata: (changes) => editDraft({ metadata: { ...store.getState().metadata, ...changes } }),
     /** Sets or changes the lock. `options` is `{ password, usesBiometrics }`. */
@@ -233,17 +252,6 @@ export function createNoteEditor(
       // A lock that is still being set applies only when its turn in the queue ends.
       runExclusively(conceal);
       return flush();
-    },
-
-    /** Continues in the copy that sync made of this device's version after a conflict. */
-    continueInCopy({ originalId, copyId }) {
-      const copy = recordStore.getRecord('note', copyId);
-      if (originalId === store.getState().noteId && copy) {
-        base = { ...base, body: copy.body };
-        store.setState({ noteId: copyId });
-        followRecord();
-        scheduleSave();
-      }
     },
   };
 }

@@ -1,6 +1,7 @@
 import { buildNoteFields } from '../../../dev/recordFields';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
 import { NOTE_PASSWORD, openEditor } from '../../../tests/support/notes';
+import { waitUntil } from '../../../tests/support/waitUntil';
 import { createNoteServices } from '../notes';
 
 const NOTE = {
@@ -123,4 +124,23 @@ it('refuses a save that was queued for the content that has moved to the copy', 
 
   expect(await savedCode).toBe('conflict');
   expectResolvedConflict(account);
+});
+
+it('locks the copy when an editor opens and locks while the original is being written', async () => {
+  const account = await createConflict();
+  let locking = null;
+  account.storage.interceptWrites(async (key) => {
+    if (key.endsWith('/trip') && account.recordStore.listRecords('note').length === 2) {
+      account.storage.interceptWrites(null);
+      const saveRecord = jest.spyOn(account.records, 'saveRecord');
+      const editor = openEditor(account, 'trip');
+      locking = editor.setLock({ password: NOTE_PASSWORD, usesBiometrics: false });
+      await waitUntil(() => saveRecord.mock.calls.length > 0);
+    }
+  });
+
+  await syncOnline(account);
+  await locking;
+
+  expect(account.recordStore.listRecords('note').map(({ locked }) => locked)).toEqual([true, true]);
 });
