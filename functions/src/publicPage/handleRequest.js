@@ -1,8 +1,9 @@
+import { create as createContentDisposition } from 'content-disposition';
 import { createFileName } from '../../../src/domain/fileName';
 import { sendFile } from '../files/sendFile';
 import { resolveShareLink } from '../sharing/shareLinks';
 import { sendAsset } from './assets';
-import { PRIVACY_HEADERS, formatContentDisposition } from './headers';
+import { PRIVACY_HEADERS } from './headers';
 import { DOCUMENT_PAGE, UNAVAILABLE_PAGE } from './pages';
 
 // Assets match at any depth, since the unavailable page is also sent for `/<token>/file`.
@@ -35,10 +36,10 @@ async function sendContent({ request, response, context, link: { file } }) {
 }
 
 async function sendDownload({ request, response, context, link: { title, file } }) {
-  const disposition = formatContentDisposition(createFileName(title, file.mimeType));
+  const fileName = createFileName(title, file.mimeType).toWellFormed();
   await sendFile(request, response, context, {
     file,
-    headers: { 'Content-Disposition': disposition },
+    headers: { 'Content-Disposition': createContentDisposition(fileName) },
   });
 }
 

@@ -19,13 +19,3 @@ export const PRIVACY_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
   'X-Robots-Tag': 'noindex, nofollow, noarchive',
 };
-
-/** Returns an attachment header (RFC 6266) that keeps any `fileName`, with an ASCII fallback. */
-export function formatContentDisposition(fileName) {
-  const asciiName = fileName.replace(/[^\w .()-]/g, '_');
-  const encodedName = encodeURIComponent(fileName.toWellFormed()).replace(
-    /['()*]/g,
-    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
-  );
-  return `attachment; filename="${asciiName}"; filename*=UTF-8''${encodedName}`;
-}
