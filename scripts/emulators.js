@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { randomInt } from 'node:crypto';
 import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
@@ -8,12 +8,23 @@ import { startProcess, stopProcess } from './processes';
 const HOST = '127.0.0.1';
 const READY_MESSAGE = 'All emulators ready';
 const CLI_CONFIG_DIRECTORY = path.resolve('.cache/firebase-cli');
+// Below the ephemeral range, so that no `listen(0)` takes a port before its emulator has started.
+const PORT_RANGE = [20_000, 32_000];
+
+function isPortFree(port) {
+  return new Promise((resolve) => {
+    const server = net.createServer().on('error', () => resolve(false));
+    server.listen(port, HOST, () => server.close(() => resolve(true)));
+  });
+}
 
 async function findFreePorts(count) {
-  const servers = Array.from({ length: count }, () => net.createServer().listen(0, HOST));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  const ports = [];
+  for (let port = randomInt(...PORT_RANGE); ports.length < count; port += 1) {
+    if (await isPortFree(port)) {
+      ports.push(port);
+    }
+  }
   return ports;
 }
 
@@ -44,8 +55,14 @@ function waitUntilReady(child, logPath) {
 /**
  * Starts the Auth, Firestore and Functions emulators and puts their addresses in `process.env`.
  * With `dataDirectory`, their data is loaded from it and saved to it by the returned `stop`.
+ * `env` is added to the environment of the Firebase CLI.
  */
-export async function startEmulators({ projectId, configPath = 'firebase.json', dataDirectory }) {
+export async function startEmulators({
+  projectId,
+  configPath = 'firebase.json',
+  dataDirectory,
+  env,
+}) {
   const { emulators } = JSON.parse(fs.readFileSync(configPath, 'utf8'));
   const args = ['emulators:start', '--only', 'auth,firestore,functions'];
   args.push('--project', projectId, '--config', configPath);
@@ -58,7 +75,7 @@ export async function startEmulators({ projectId, configPath = 'firebase.json', 
   const child = startProcess('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: { XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '60', ...env },
   });
   await waitUntilReady(child, `.cache/${projectId}-emulators.log`);
 
@@ -72,7 +89,7 @@ export async function startEmulators({ projectId, configPath = 'firebase.json', 
 }
 
 /** Starts empty emulators on free ports, so that they can run beside those of `npm run dev`. */
-export async function startTemporaryEmulators() {
+export async function startTemporaryEmulators({ env } = {}) {
   const emulators = structuredClone(firebaseConfig.emulators);
   const listeners = Object.values(emulators).filter((emulator) => emulator.port);
   const ports = await findFreePorts(listeners.length + 1);
@@ -83,5 +100,5 @@ export async function startTemporaryEmulators() {
   const configPath = `firebase.${process.pid}.json`;
   fs.writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
   process.on('exit', () => fs.rmSync(configPath, { force: true }));
-  return startEmulators({ projectId: 'demo-valise-test', configPath });
+  return startEmulators({ projectId: 'demo-valise-test', configPath, env });
 }
