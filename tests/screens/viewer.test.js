@@ -6,10 +6,12 @@ import { PAGE_MESSAGES } from '../../src/domain/viewerProtocol';
 import { createTestDevice } from '../support/createTestDevice';
 import { uploadDocument } from '../support/documentSteps';
 import { launchApp } from '../support/launchApp';
+import { runHeldTimers } from '../support/longTimers';
 import { createPdf } from '../support/pdfFixtures';
 import { pressControl } from '../support/screenSteps';
 
 const PDF_BYTES = createPdfBytes({ pageCount: 2, sizeBytes: 300_000 });
+const PREVIEW_LOAD_TIMEOUT_MS = 1000;
 const PINNED_DOCUMENTS = [
   { title: 'Passport', pinnedAt: '2027-01-01T09:00:00.000Z' },
   { title: 'Boarding pass', pinnedAt: '2027-01-02T09:00:00.000Z' },
@@ -151,6 +153,8 @@ test('explains a file that is not on this phone, and opens it on reconnecting', 
     url: `/document/viewer?id=${id}`,
     prepare: (device) => device.setOnline(false),
   });
+  await screen.findByRole('button', { name: 'Rotate' });
+  await runHeldTimers(PREVIEW_LOAD_TIMEOUT_MS);
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 
   await act(async () => app.setOnline(true));

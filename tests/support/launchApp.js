@@ -5,20 +5,23 @@ import { requireContext } from 'expo-router/internal/testing';
 import { Platform } from 'react-native';
 import { ServicesProvider } from '../../src/hooks/ServicesProvider';
 import { createTestDevice } from './createTestDevice';
+import { holdLongTimers } from './longTimers';
 
 const routeContext = requireContext(path.resolve('app'));
 
 // The first run compiles every route, which must not count against the timeout of a test.
 routeContext.keys().forEach(routeContext);
 
-// Services update the stores from real timers and network responses, which `act` cannot wrap.
+// Services update the stores from short timers and network responses, which `act` cannot wrap.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+holdLongTimers();
+
 /**
- * Renders the real routes on a test device, with real timers. `prepare(device)` runs after sign-in
- * and before the first render. Other options are those of `createTestDevice`.
+ * Renders the real routes on a test device. `prepare(device)` runs after sign-in and before the
+ * first render. Other options are those of `createTestDevice`.
  */
 export async function launchApp({ isSignedIn = true, url = '/', prepare, ...options } = {}) {
   const device = await createTestDevice({ platformName: Platform.OS, ...options });
