@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchApp } from '../support/launchApp';
 import { pressControl, typeText } from '../support/screenSteps';
+import { getNoonTimeZone } from '../support/timeZones';
 
 async function enterPassword(password) {
   await typeText('Password', password);
@@ -8,7 +9,7 @@ async function enterPassword(password) {
 }
 
 test('five wrong passwords enforce a 60-second wait, and the list shows no preview', async () => {
-  const app = await launchApp({ url: '/notes', nowMs: Date.now() });
+  const app = await launchApp({ url: '/notes', nowMs: Date.now(), timeZone: getNoonTimeZone() });
   await pressControl('Add note');
   await typeText('Title', 'Bank codes');
   await typeText('Note text', 'quartz-7731');

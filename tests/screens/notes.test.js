@@ -4,6 +4,7 @@ import { LIMITS } from '../../src/domain/limits';
 import { launchApp } from '../support/launchApp';
 import { NOTE_PASSWORD, saveLockedNote } from '../support/notes';
 import { pressControl, runRowAction, typeText } from '../support/screenSteps';
+import { getNoonTimeZone } from '../support/timeZones';
 
 const SECRET_TEXT = 'Door 2741';
 
@@ -11,6 +12,7 @@ const SECRET_TEXT = 'Door 2741';
 function launchWithNotes({ url = '/notes', usesBiometrics = false, prepare } = {}) {
   return launchApp({
     url,
+    timeZone: getNoonTimeZone(),
     async prepare(device) {
       const services = device.getServices();
       device.setOnline(false);
@@ -43,7 +45,7 @@ async function openLockedNote() {
 
 describe('the list', () => {
   test('a first note appears after Back, with its last keystroke', async () => {
-    await launchApp({ url: '/notes' });
+    await launchApp({ url: '/notes', timeZone: getNoonTimeZone() });
     expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
     await pressControl('Add note');
     await typeText('Note text', 'Adapter');
