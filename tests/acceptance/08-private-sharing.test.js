@@ -34,5 +34,5 @@ test('a recipient with view permission can comment but not replace the file', as
   await pressControl(/^Family visa/);
   expect(await screen.findByText('Got it, thank you')).toBeOnTheScreen();
   expect(screen.getByText('Ben Recipient')).toBeOnTheScreen();
-  expect(screen.getByText('Shared with Ben')).toBeOnTheScreen();
+  expect(await screen.findByText('Shared with Ben')).toBeOnTheScreen();
 });

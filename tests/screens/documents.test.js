@@ -30,7 +30,7 @@ function launchWithDocuments(fieldList, options) {
 describe('the list', () => {
   test('a search without matches differs from an empty account and can be cleared', async () => {
     await launchWithDocuments([{ title: 'Visa' }]);
-    await typeText('Search title, tag or type', 'nothing');
+    fireEvent.changeText(await screen.findByLabelText('Search title, tag or type'), 'nothing');
     expect(screen.getByText('Visa')).toBeOnTheScreen();
 
     expect(await screen.findByText('No matching documents')).toBeOnTheScreen();

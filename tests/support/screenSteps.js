@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the control with the accessible `name`, once it is there. */
+/** Presses the control with the accessible `name`, once it is there and enabled. */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  await screen.findByRole(role, { name, disabled: false });
+  // A render can replace the control while `findByRole` resolves, and a press on it would be lost.
   await act(async () => {
-    fireEvent.press(control);
+    fireEvent.press(screen.getByRole(role, { name }));
   });
 }
 
