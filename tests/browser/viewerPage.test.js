@@ -1,5 +1,6 @@
 import { launchBrowser } from '../../scripts/chromium';
 import { FILE_CHUNK_BYTES } from '../../src/domain/limits';
+import { HOUR_MS } from '../../src/domain/time';
 import { APP_MESSAGES, PAGE_MESSAGES } from '../../src/domain/viewerProtocol';
 import { createImage, createSidewaysJpeg } from '../support/browser/imageFixtures';
 import {
@@ -211,8 +212,12 @@ describe('gestures', () => {
   test('a double tap zooms in on the tapped point', async () => {
     const viewer = await displayFile(createPdf([fillPage(COLORS.red, 200)]));
     const tap = () => viewer.page.touchscreen.tap(30, 250);
+    // Taps count as one gesture within 500 ms, which two round trips to a busy browser can exceed.
+    await viewer.page.clock.install({ time: 0 });
+    await viewer.page.clock.pauseAt(HOUR_MS);
     await tap();
     await tap();
+    await viewer.page.clock.resume();
     await viewer.detailCanvas.waitFor();
 
     expect(measureColorShare(await capturePixels(viewer.detailCanvas), COLORS.red)).toBeCloseTo(1);

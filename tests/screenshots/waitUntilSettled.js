@@ -1,7 +1,7 @@
 const QUIET_PERIOD_MS = 350;
 const TIMEOUT_MS = 4000;
 
-/** Runs in the page. Resolves once its DOM has not changed for `quietPeriodMs`. */
+/** Runs in the page. Resolves once its DOM has not changed for `quietPeriodMs` and it is idle. */
 function waitForQuietDom({ quietPeriodMs, timeoutMs }) {
   return new Promise((resolve) => {
     let quietTimerId = setTimeout(finish, quietPeriodMs);
@@ -11,7 +11,9 @@ function waitForQuietDom({ quietPeriodMs, timeoutMs }) {
     });
     function finish() {
       observer.disconnect();
-      document.fonts.ready.then(() => requestAnimationFrame(resolve));
+      // A busy page can have a quiet DOM and still have a render queued.
+      const resolveWhenIdle = () => requestIdleCallback(resolve, { timeout: timeoutMs });
+      document.fonts.ready.then(() => requestAnimationFrame(resolveWhenIdle));
     }
     observer.observe(document.body, {
       subtree: true,
