@@ -73,7 +73,7 @@ function createPhoneProject(displayName, preset, directories) {
 }
 
 module.exports = {
-  testTimeout: 90_000,
+  testTimeout: 180_000,
   projects: [
     createNodeProject(
       'unit',

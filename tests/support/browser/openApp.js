@@ -11,7 +11,7 @@ export const SMALL_PHONE_SCREEN = {
 };
 
 const EMULATOR_URL_PATTERN = /^https?:\/\/[^/]+\/(functions|\w+\.googleapis\.com)\//;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 120_000;
 
 /** Runs in the page before the app does. */

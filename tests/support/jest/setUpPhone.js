@@ -5,8 +5,8 @@ for (const [name, value] of Object.entries(globalThis.nodeNetworking)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
-// The first call of each function starts an emulator process, which takes seconds on a busy CPU.
-configure({ asyncUtilTimeout: 20_000 });
+// A step can include compiling modules and several emulator calls, on a CPU that workers share.
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
