@@ -15,6 +15,7 @@ beforeEach(async () => {
   const api = { call: owner.call };
   phone = await createReminderAccount({ now: '2027-06-01T12:00', api });
   await waitUntil(async () => (await server.readProfile(owner.id)).pushToken);
+  await phone.sync.run();
   await owner.addDocument(REMINDER, 'visa');
 });
 

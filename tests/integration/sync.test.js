@@ -9,7 +9,8 @@ async function createPhones() {
   await records.saveRecord('document', 'passport', buildDocumentFields());
   await records.saveRecord('item', 'task', buildItemFields({ start: '2031-03-01T10:00' }));
   await sync.run();
-  const second = await createTestDevice({ account: first.account });
+  const nowMs = Date.parse('2031-02-01T12:00:00Z');
+  const second = await createTestDevice({ account: first.account, nowMs });
   await second.signIn();
   return [first, second];
 }
@@ -98,7 +99,6 @@ it('sends a change that was saved offline before a restart', async () => {
 it('erases a phone that returns after the account was deleted on another (X4)', async () => {
   const [first, second] = await createPhones();
   const { user, records, reminders, notifications, storage, fileSystem } = second.getServices();
-  second.dependencies.clock.setNowMs(Date.parse('2031-02-01T12:00:00Z'));
   notifications.setPermission('granted');
   await records.saveRecord('item', 'task', { reminderOffsetsMin: [5] });
   await reminders.reconcile();
