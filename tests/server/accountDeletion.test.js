@@ -70,7 +70,7 @@ test('the status is deleted both before and after the marker is removed (X4)', a
 });
 
 test("a purge leaves nothing of the account and everything of another's", async () => {
-  const { owner, unrelated, viewer } = users;
+  const { owner, editor, unrelated, viewer } = users;
   const address = await unrelated.addDocument();
   await unrelated.attachFile(address);
   await unrelated.call('grantAccess', { ...address, email: viewer.email, permission: 'view' });
@@ -79,16 +79,19 @@ test("a purge leaves nothing of the account and everything of another's", async 
   await viewer.call('addComment', { ...address, commentId: 'a', body: 'Hello' });
   server.nowMs += DAY_MS;
   await server.runJob('sendExpiryBackups');
-  await owner.call('deleteAccount');
   const before = await scanDatabase(server.firestore);
 
+  await owner.call('deleteAccount');
   await purgeAfterTokenExpiry();
 
   const removedPaths = Object.keys(pickMentions(before, /olivia/i));
   expect(removedPaths).toContainEqual(expect.stringMatching(/^outbox/));
-  expect(await scanDatabase(server.firestore)).toEqual(
-    pickBy(before, (_, path) => !removedPaths.includes(path)),
-  );
+  const renewedVersion = { formatVersion: 1, version: expect.any(String) };
+  expect(await scanDatabase(server.firestore)).toEqual({
+    ...pickBy(before, (_, path) => !removedPaths.includes(path)),
+    [`sharedVersions/${editor.id}`]: renewedVersion,
+    [`sharedVersions/${viewer.id}`]: renewedVersion,
+  });
 });
 
 test("a purge removes an editor's comments, uploads and name from another's document", async () => {
