@@ -64,14 +64,14 @@ function recordStageHeights() {
   };
 }
 
-/** Requests in sequence, since the emulator starts a process for each concurrent request. */
-async function readResponses(...linkUrls) {
-  const responses = [];
-  for (const url of linkUrls.flatMap((base) => RESOURCE_SUFFIXES.map((suffix) => base + suffix))) {
-    const response = await fetch(url);
-    responses.push({ status: response.status, body: await response.text() });
-  }
-  return responses;
+async function readResponse(url) {
+  const response = await fetch(url);
+  return { status: response.status, body: await response.text() };
+}
+
+function readResponses(...linkUrls) {
+  const urls = linkUrls.flatMap((base) => RESOURCE_SUFFIXES.map((suffix) => base + suffix));
+  return Promise.all(urls.map(readResponse));
 }
 
 async function expireLink(token) {
