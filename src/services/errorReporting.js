@@ -8,7 +8,7 @@ export function reportUnexpectedError(errorReporter, error) {
 }
 
 /** Like `reportUnexpectedError`, and also reports `storage-failed`, which no retry resolves. */
-export function reportFileError(errorReporter, error) {
+export function reportStorageError(errorReporter, error) {
   if (!(error instanceof AppError) || error.code === 'storage-failed') {
     errorReporter.report(error);
   }

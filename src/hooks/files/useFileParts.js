@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { addParts, movePart } from '../../domain/fileParts';
-import { reportFileError } from '../../services/errorReporting';
+import { reportStorageError } from '../../services/errorReporting';
 import { useServices } from '../useServices';
 
 /** The state and actions of a file field. Its argument is the props of `FileField`. */
@@ -12,7 +12,7 @@ export function useFileParts({ value, onChange, onSuggestTitle, onBeforePick, on
   // An import outlives the render that started it, so it applies its result with the latest props.
   const applyResultRef = useRef(null);
 
-  const reportError = (error) => reportFileError(errorReporter, error);
+  const reportError = (error) => reportStorageError(errorReporter, error);
 
   function changeParts(parts) {
     onChange(parts);

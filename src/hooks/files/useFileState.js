@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
-import { reportFileError } from '../../services/errorReporting';
+import { reportStorageError } from '../../services/errorReporting';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 import { useIsFileCached } from './useIsFileCached';
@@ -46,14 +46,14 @@ export function useFileState(document) {
     if (!isCached) {
       files.checkFile(document).then(
         ({ hasPreviousVersion }) => setKeyWithPreviousVersion(hasPreviousVersion ? fileKey : null),
-        (error) => reportFileError(errorReporter, error),
+        (error) => reportStorageError(errorReporter, error),
       );
     }
   }, [files, errorReporter, document, fileKey, isCached]);
 
   // A failure becomes the `reason` of the state.
   const retry = useCallback(
-    () => files.downloadFile(document).catch((error) => reportFileError(errorReporter, error)),
+    () => files.downloadFile(document).catch((error) => reportStorageError(errorReporter, error)),
     [files, errorReporter, document],
   );
 

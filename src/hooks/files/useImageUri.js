@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { reportFileError } from '../../services/errorReporting';
+import { reportStorageError } from '../../services/errorReporting';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 
@@ -19,7 +19,7 @@ export function useImageUri(imageKey) {
     const controller = new AbortController();
     files.loadImageUri(imageKey, controller.signal).then(
       (loadedUri) => !controller.signal.aborted && setImage({ imageKey, uri: loadedUri }),
-      (error) => reportFileError(errorReporter, error),
+      (error) => reportStorageError(errorReporter, error),
     );
     return () => controller.abort();
   }, [files, errorReporter, imageKey, isLoaded, isOnline]);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getDisplayedFile } from '../../domain/documentFile';
-import { reportFileError } from '../../services/errorReporting';
+import { reportStorageError } from '../../services/errorReporting';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 import { useIsFileCached } from './useIsFileCached';
@@ -20,7 +20,7 @@ export function usePreviewUri(document) {
     let isCurrent = true;
     readPreviewUri().then(
       (uri) => isCurrent && setPreview({ previewKey, uri }),
-      (error) => reportFileError(errorReporter, error),
+      (error) => reportStorageError(errorReporter, error),
     );
     return () => {
       isCurrent = false;

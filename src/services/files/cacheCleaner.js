@@ -6,7 +6,7 @@ import { getDisplayedFile, getRecordReference, listFileKeys } from '../../domain
 import { listRequiredDocuments, selectEvictions } from '../../domain/fileRetention';
 import { FILE_CACHE_BUDGET_BYTES } from '../../domain/limits';
 import { getLocalDate } from '../../domain/time';
-import { reportFileError } from '../errorReporting';
+import { reportStorageError } from '../errorReporting';
 import { isStagedKey, isStagedKeyExpired } from './stagedKeys';
 
 /** Removes files that nothing refers to and evicts the optional ones that exceed the budget. */
@@ -139,7 +139,7 @@ export function createCacheCleaner(context) {
         throw error;
       }
       // The history may not fit on the disk either, which must not prevent the second attempt.
-      await cleanCache(0).catch((cleanError) => reportFileError(errorReporter, cleanError));
+      await cleanCache(0).catch((cleanError) => reportStorageError(errorReporter, cleanError));
       return write();
     }
   }

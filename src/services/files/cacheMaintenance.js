@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getDisplayedFile } from '../../domain/documentFile';
 import { isTransientError } from '../../domain/errors';
 import { createBackoff } from '../createBackoff';
-import { reportFileError } from '../errorReporting';
+import { reportStorageError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
 
 const MAINTENANCE_DELAY_MS = 500;
@@ -35,7 +35,7 @@ export function createCacheMaintenance(context) {
 
   function handleError(error) {
     isWaitingForSync = true;
-    reportFileError(errorReporter, error);
+    reportStorageError(errorReporter, error);
   }
 
   /** Returns the documents with a cached file that has been replaced on the server. */

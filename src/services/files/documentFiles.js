@@ -1,6 +1,6 @@
 import { getDisplayedFile } from '../../domain/documentFile';
 import { AppError } from '../../domain/errors';
-import { reportFileError } from '../errorReporting';
+import { reportStorageError } from '../errorReporting';
 import { isUnusableEntryError } from './fileCache';
 
 /** Opens the file and the preview of an own or shared document. */
@@ -8,7 +8,7 @@ export function createDocumentFiles(context) {
   const { fileCache, cacheHistory, cacheMaintenance, downloader, imageLoader, errorReporter } =
     context;
 
-  const handleError = (error) => reportFileError(errorReporter, error);
+  const handleError = (error) => reportStorageError(errorReporter, error);
 
   /** Returns the cached file that the current file of `document` replaced, or null. */
   async function findPreviousFile(document) {

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { getDocumentRecordType } from '../../domain/documentFile';
 import { AppError, isTransientError } from '../../domain/errors';
-import { reportFileError } from '../errorReporting';
+import { reportStorageError } from '../errorReporting';
 import { subscribeToChanges } from '../subscribeToChanges';
 import { subscribeToResume } from '../subscribeToResume';
 
@@ -22,7 +22,7 @@ export function createUploadQueue(context) {
   let isStopped = false;
   let unsubscribers = [];
 
-  const handleError = (error) => reportFileError(errorReporter, error);
+  const handleError = (error) => reportStorageError(errorReporter, error);
 
   function listPendingDocuments() {
     return recordStore.listAllDocuments().filter((document) => document.local.upload);

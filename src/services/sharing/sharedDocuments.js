@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { reportFileError, reportPermanentError } from '../errorReporting';
+import { reportPermanentError, reportStorageError } from '../errorReporting';
 
 const LISTED_VERSION_VALUE = 'sharedVersion';
 
@@ -97,7 +97,7 @@ export function createSharedDocuments(context) {
   function start() {
     unsubscribeFromSync = sync.subscribeToSharedVersion(({ version }) => {
       serverVersion = version;
-      enqueueCheck(refreshIfOutdated).catch((error) => reportFileError(errorReporter, error));
+      enqueueCheck(refreshIfOutdated).catch((error) => reportStorageError(errorReporter, error));
     });
   }
 

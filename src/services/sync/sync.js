@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/errors';
 import { toTimestamp } from '../../domain/time';
 import { createBackoff } from '../createBackoff';
-import { reportFileError, reportPermanentError } from '../errorReporting';
+import { reportPermanentError, reportStorageError } from '../errorReporting';
 import { subscribeToResume } from '../subscribeToResume';
 import { createChangePuller } from './changePuller';
 import { createMutationPusher } from './mutationPusher';
@@ -35,7 +35,7 @@ export function createSync(context) {
       store.setState({ hasSyncedOnce: true, lastSyncedAt: completedAt });
     }
     // A failure here must not block the pull, and the push repeats the attempt.
-    await pusher.resolveNoteConflicts().catch((error) => reportFileError(errorReporter, error));
+    await pusher.resolveNoteConflicts().catch((error) => reportStorageError(errorReporter, error));
     if (!network.isOnline()) {
       throw new AppError('offline', 'The device has no network connection');
     }
